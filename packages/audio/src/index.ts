@@ -1,0 +1,2 @@
+export type * from "./devices";
+export * from "./wav";

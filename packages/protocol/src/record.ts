@@ -1,0 +1,51 @@
+/** A dictation as the phone keeps it. Paths are relative to the app's data folder. */
+import { z } from "zod";
+import { deliveryLogSchema } from "./deliveryLog";
+import {
+  detailsSchema,
+  encodedAudioSchema,
+  officeStateSchema,
+  photoSchema,
+  timestampSchema,
+} from "./domain";
+
+export const qualitySchema = z.enum(["standard", "high"]);
+export type Quality = z.infer<typeof qualitySchema>;
+
+const stateSchema = z.enum([
+  "draft",
+  "queued",
+  "uploading",
+  "failed",
+  ...officeStateSchema.options,
+]);
+export type DictationState = z.infer<typeof stateSchema>;
+
+export const dictationSchema = detailsSchema.extend({
+  state: stateSchema,
+  /** Fixed when the draft is made, since all its takes share one sample rate. */
+  quality: qualitySchema,
+  /** Kept here because the office may drop the template later. */
+  templateName: z.string(),
+  titleTyped: z.boolean(),
+  /** Set while the author has yet to be told that audio came back after a crash. */
+  recovered: z.boolean(),
+  attachments: z.array(photoSchema.extend({ path: z.string() })),
+  /** The encoded file, made once after Send. Null before that and after the clean-up. */
+  audio: encodedAudioSchema.extend({ path: z.string() }).nullable(),
+  /** Null for a draft. */
+  delivery: deliveryLogSchema.nullable(),
+  serverId: z.string().nullable(),
+  events: z.array(z.object({ state: stateSchema, at: timestampSchema })),
+  /** The text itself lives in the dictation's folder, which keeps records small. */
+  hasText: z.boolean(),
+  errorMessage: z.string().nullable(),
+  updatedAt: timestampSchema,
+});
+export type Dictation = z.infer<typeof dictationSchema>;
+export type Attachment = Dictation["attachments"][number];
+
+/** Sent by the author, and not yet acknowledged by the office. */
+export function isUndelivered({ state }: Pick<Dictation, "state">): boolean {
+  return state === "queued" || state === "uploading" || state === "failed";
+}
