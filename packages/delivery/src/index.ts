@@ -1,1 +1,15 @@
+export { checkSend, type SendCheck } from "./checkSend";
+export { type Clock, systemClock } from "./clock";
+export type { Activity, Conditions } from "./conditions";
+export type { DictationStore } from "./dictationStore";
+export { discoverOffice, type OfficeAddress, officeAddressSchema } from "./office/discovery";
+export type { Fetch } from "./office/exchange";
+export { httpOffice } from "./office/httpOffice";
+export { type OfficeApi, type Upload, uploadOf, type UploadWatch } from "./office/officeApi";
+export { OfficeError, type OfficeErrorKind } from "./office/officeError";
+export { Tokens } from "./office/tokens";
+export type { PrepareAudio } from "./outbox/attempt";
+export { Outbox, type OutboxOptions } from "./outbox/outbox";
+export { canReturnToDrafts } from "./outbox/transitions";
 export type * from "./platform";
+export { StatusSync, type StatusSyncOptions } from "./status/statusSync";

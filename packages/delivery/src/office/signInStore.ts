@@ -1,0 +1,101 @@
+/** The phone's one sign-in, as the vault holds it. */
+import { z } from "zod";
+import { type InTurn, takingTurns } from "../inTurn";
+import type { Vault } from "../platform";
+import { parseJson } from "./exchange";
+import { OfficeError, signInRefused } from "./officeError";
+
+const KEYS = {
+  label: "office.sign-in",
+  access: "office.access-token",
+  refresh: "office.refresh-token",
+};
+
+/** Says whose the tokens are. It is removed first and written last, so a crash never mixes two sign-ins. */
+const labelSchema = z.object({
+  version: z.literal(1),
+  serverUrl: z.string(),
+  clientId: z.string(),
+  /** Null if the office gave the access token no lifetime. */
+  renewAt: z.number().nullable(),
+});
+
+export interface SignIn extends Omit<z.infer<typeof labelSchema>, "version"> {
+  accessToken: string;
+  refreshToken: string | null;
+}
+
+const stores = new WeakMap<Vault, SignInStore>();
+
+export class SignInStore {
+  /** Rises whenever a sign-in begins or ends. Work that began under an earlier number is refused. */
+  generation = 0;
+  private readonly vault: Vault;
+  private readonly vaultTurn: InTurn = takingTurns();
+  private renewalTurn: InTurn = takingTurns();
+
+  /** All users of one vault share one store, or they could undo each other's writes. */
+  static of(vault: Vault): SignInStore {
+    const store = stores.get(vault) ?? new SignInStore(vault);
+    stores.set(vault, store);
+    return store;
+  }
+
+  private constructor(vault: Vault) {
+    this.vault = vault;
+  }
+
+  async read(generation: number): Promise<SignIn> {
+    const [labelText, accessToken, refreshToken] = await this.withVault((vault) =>
+      Promise.all([vault.read(KEYS.label), vault.read(KEYS.access), vault.read(KEYS.refresh)]),
+    );
+    this.assertCurrent(generation);
+    const label = parseJson(labelSchema, labelText ?? "");
+    if (!label || !accessToken) throw signInRefused();
+    return { ...label, accessToken, refreshToken };
+  }
+
+  /** Ends the present sign-in at once, and begins `next` if there is one. */
+  async replace(generation: number, next: SignIn | null): Promise<void> {
+    this.assertCurrent(generation);
+    this.generation += 1;
+    this.renewalTurn = takingTurns();
+    await this.withVault(async (vault) => {
+      for (const key of [KEYS.label, KEYS.refresh, KEYS.access]) await vault.remove(key);
+      if (next) await write(vault, next);
+    });
+  }
+
+  /** Runs one renewal at a time. Returning `current` itself writes nothing. */
+  renew(generation: number, renewal: (current: SignIn) => Promise<SignIn>): Promise<SignIn> {
+    return this.renewalTurn(async () => {
+      const current = await this.read(generation);
+      const renewed = await renewal(current);
+      this.assertCurrent(generation);
+      if (renewed !== current) await this.withVault((vault) => write(vault, renewed));
+      return renewed;
+    });
+  }
+
+  private assertCurrent(generation: number): void {
+    if (generation !== this.generation) throw signInRefused();
+  }
+
+  private async withVault<Result>(job: (vault: Vault) => Promise<Result>): Promise<Result> {
+    try {
+      return await this.vaultTurn(() => job(this.vault));
+    } catch (cause) {
+      throw new OfficeError(
+        "vault",
+        "The phone's secure storage is not available. Unlock the phone and try again.",
+        cause,
+      );
+    }
+  }
+}
+
+async function write(vault: Vault, { accessToken, refreshToken, ...label }: SignIn): Promise<void> {
+  if (refreshToken) await vault.write(KEYS.refresh, refreshToken);
+  await vault.write(KEYS.access, accessToken);
+  await vault.write(KEYS.label, JSON.stringify({ ...label, version: 1 }));
+}

@@ -1,0 +1,166 @@
+/** Delivers one author's queued dictations, one at a time. */
+import type { Dictation, Recipient } from "@dictation/protocol";
+import type { CancelTimer } from "../clock";
+import { type Activity, type Conditions, isFreshChance, networkBar } from "../conditions";
+import { type InTurn, takingTurns } from "../inTurn";
+import { Attempt, type AttemptOptions, type Outcome } from "./attempt";
+import { queueOf, Schedule } from "./schedule";
+import { frozen, interrupted, retried, thawed } from "./transitions";
+
+export interface OutboxOptions extends AttemptOptions {
+  conditions: Conditions;
+  /** The whole picture each time. A dictation that only waits for its turn has no entry. */
+  onActivity(byId: Record<string, Activity>): void;
+  /** The sign-in was refused. The outbox has stopped, and its dictations stay queued. */
+  onRefused(): void;
+  /** Trouble that no record can show, such as a failed save. The dictation is tried again later. */
+  onError(error: unknown): void;
+}
+
+export class Outbox {
+  private readonly options: OutboxOptions;
+  private readonly schedule: Schedule;
+  /** A new Send must not begin to encode while the last one's file is still being removed. */
+  private readonly inTurn: InTurn = takingTurns();
+  private conditions: Conditions;
+  private isRunning = false;
+  /** Still queued in the store while its return to Drafts is being saved, but not to be tried. */
+  private returningId: string | null = null;
+  private attempt: Attempt | null = null;
+  private attemptEnded: Promise<void> = Promise.resolve();
+  private cancelTimer: CancelTimer | undefined;
+
+  constructor(options: OutboxOptions) {
+    this.options = options;
+    this.conditions = options.conditions;
+    this.schedule = new Schedule(options.clock);
+  }
+
+  /** Requeues what was uploading when the app ended, and begins to send. */
+  async start(): Promise<void> {
+    if (this.isRunning) return;
+    this.isRunning = true;
+    const { store, onError } = this.options;
+    await Promise.all(
+      queueOf(store.all()).map(({ id }) => store.update(id, interrupted).catch(onError)),
+    );
+    this.advance();
+  }
+
+  /** Resolves once nothing more will be sent or saved. It uses up no retry. */
+  async stop(): Promise<void> {
+    this.isRunning = false;
+    this.attempt?.cancel();
+    this.advance();
+    await this.attemptEnded;
+  }
+
+  setConditions(conditions: Conditions): void {
+    if (isFreshChance(this.conditions, conditions)) this.schedule.endPauses();
+    this.conditions = conditions;
+    this.attempt?.setConditions(conditions);
+    this.advance();
+  }
+
+  /** Tries an unreachable office again at once. */
+  syncNow(): void {
+    this.schedule.endPauses();
+    this.advance();
+  }
+
+  /** Resolves once the dictation is safely queued. Rejects with the send check's problems. */
+  send(id: string, recipients: readonly Recipient[]): Promise<void> {
+    return this.enqueue(id, (draft) => frozen(draft, recipients, this.options.clock.now()));
+  }
+
+  /** Gives a failed dictation a full set of retries, or ends a queued one's wait for its next. */
+  retry(id: string): Promise<void> {
+    return this.enqueue(id, (dictation) => retried(dictation, this.options.clock.now()));
+  }
+
+  /** Rejects if the office may hold the dictation. */
+  returnToDrafts(id: string): Promise<void> {
+    const { store, clock, onError } = this.options;
+    return this.inTurn(async () => {
+      let encodedPath: string | undefined;
+      this.returningId = id;
+      try {
+        await store.update(id, (current) => {
+          const draft = thawed(current, clock.now());
+          encodedPath = current.audio?.path;
+          if (this.attempt?.dictation.id === id) this.attempt.cancel();
+          return draft;
+        });
+      } finally {
+        this.returningId = null;
+        this.advance();
+      }
+      if (encodedPath) await store.removeFile(encodedPath).catch(onError);
+    });
+  }
+
+  private async enqueue(id: string, change: (current: Dictation) => Dictation): Promise<void> {
+    await this.inTurn(() => this.options.store.update(id, change));
+    this.syncNow();
+  }
+
+  /** Begins the next attempt, or sets a timer for it. */
+  private advance(): void {
+    const { store, clock } = this.options;
+    this.cancelTimer?.();
+    if (this.isRunning && !this.attempt && !networkBar(this.conditions)) {
+      const queue = queueOf(store.all()).filter(({ id }) => id !== this.returningId);
+      const times = queue.map((dictation) => this.schedule.notBefore(dictation) ?? 0);
+      const next = queue[times.indexOf(0)];
+      if (next) this.attemptEnded = this.work(next);
+      else if (queue.length > 0) {
+        this.cancelTimer = clock.after(Math.min(...times) - clock.now(), () => this.advance());
+      }
+    }
+    this.publish();
+  }
+
+  private async work(dictation: Dictation): Promise<void> {
+    this.attempt = new Attempt(dictation, this.options, this.conditions, () => this.publish());
+    try {
+      this.heed(await this.attempt.run(), dictation.id);
+    } catch (error) {
+      this.schedule.pause(dictation.id);
+      this.options.onError(error);
+    } finally {
+      this.attempt = null;
+      this.advance();
+    }
+  }
+
+  private heed(outcome: Outcome, id: string): void {
+    if (outcome === "unreachable" || outcome === "vault") return this.schedule.pauseAll(outcome);
+    this.schedule.obstacle = null;
+    if (outcome === "brokeInBackground" && !this.conditions.foreground) this.schedule.pause(id);
+    if (outcome === "refused" && this.isRunning) {
+      this.isRunning = false;
+      this.options.onRefused();
+    }
+  }
+
+  private publish(): void {
+    const byId: Record<string, Activity> = {};
+    for (const dictation of this.isRunning ? queueOf(this.options.store.all()) : []) {
+      const activity = this.activityOf(dictation);
+      if (activity) byId[dictation.id] = activity;
+    }
+    this.options.onActivity(byId);
+  }
+
+  private activityOf(dictation: Dictation): Activity | null {
+    const isCurrent = this.attempt?.dictation.id === dictation.id;
+    const progress = this.attempt?.progress;
+    if (isCurrent && progress) return progress;
+    const reason =
+      networkBar(this.conditions) ?? (progress ? null : this.schedule.obstacle?.reason);
+    if (reason) return { kind: "waiting", reason };
+    if (isCurrent) return { kind: dictation.audio ? "uploading" : "preparing", fraction: 0 };
+    const at = this.schedule.notBefore(dictation);
+    return at === null ? null : { kind: "retrying", at };
+  }
+}

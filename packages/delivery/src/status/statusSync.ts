@@ -1,0 +1,141 @@
+/** Follows sent dictations through the office while the app is in the foreground. */
+import { millisecondsInHour } from "date-fns/constants";
+import type { CancelTimer, Clock } from "../clock";
+import { type Conditions, isFreshChance } from "../conditions";
+import type { DictationStore } from "../dictationStore";
+import { type InTurn, takingTurns } from "../inTurn";
+import type { OfficeApi } from "../office/officeApi";
+import { isOfficeError, noAnswer, OfficeError } from "../office/officeError";
+import { applyStatus } from "./applyStatus";
+import { hasExpiredAudio, removeAudio } from "./cleanUp";
+import { POLL_MS, PollPlan, type SentDictation, worthRefreshing } from "./pollPlan";
+
+const REQUESTS_AT_ONCE = 4;
+const NOT_SAVED = "A new status could not be saved on this phone. Free some space and try again.";
+
+export interface StatusSyncOptions {
+  api: OfficeApi;
+  store: DictationStore;
+  clock: Clock;
+  conditions: Conditions;
+  /** The sign-in was refused, and polling has stopped. */
+  onRefused(): void;
+  /** A poll or the clean-up could not write to the phone. An office that does not answer is no error. */
+  onError(error: unknown): void;
+}
+
+export class StatusSync {
+  private readonly options: StatusSyncOptions;
+  private readonly plan = new PollPlan();
+  /** One round at a time, so that an older answer never lands on a newer one. */
+  private readonly inTurn: InTurn = takingTurns();
+  private readonly refreshes = new Set<AbortController>();
+  private poll: AbortController | null = null;
+  private conditions: Conditions;
+  private isRunning = false;
+  private cleanedAt = -Infinity;
+  private cancelTimer: CancelTimer | undefined;
+
+  constructor(options: StatusSyncOptions) {
+    this.options = options;
+    this.conditions = options.conditions;
+  }
+
+  start(): void {
+    this.isRunning = true;
+    void this.tick();
+  }
+
+  /** Resolves once nothing more will be asked or saved. */
+  stop(): Promise<void> {
+    this.isRunning = false;
+    this.cancelTimer?.();
+    this.poll?.abort();
+    for (const refresh of this.refreshes) refresh.abort();
+    return this.inTurn(() => Promise.resolve());
+  }
+
+  setConditions(conditions: Conditions): void {
+    const askNow = isFreshChance(this.conditions, conditions);
+    this.conditions = conditions;
+    if (!askNow) return;
+    this.plan.rotateNext();
+    void this.tick();
+  }
+
+  /** Saves every answer that it gets, then rejects with an `OfficeError` if one was missing. */
+  async refresh(): Promise<void> {
+    if (this.conditions.connection === "offline") throw noAnswer();
+    const { store, clock } = this.options;
+    const refresh = new AbortController();
+    this.refreshes.add(refresh);
+    this.poll?.abort();
+    const [failure] = await this.inTurn(() =>
+      this.askAbout(worthRefreshing(store.all(), clock.now()), refresh.signal),
+    );
+    this.refreshes.delete(refresh);
+    if (failure) throw failure;
+  }
+
+  private async tick(): Promise<void> {
+    this.cancelTimer?.();
+    if (!this.isRunning || !this.conditions.foreground || this.poll) return;
+    const { store, clock, onError } = this.options;
+    const { signal } = (this.poll = new AbortController());
+    await this.inTurn(async () => {
+      await this.cleanUp(signal);
+      if (this.conditions.connection === "offline") return;
+      const failures = await this.askAbout(this.plan.next(store.all(), clock.now()), signal);
+      const unsaved = failures.find(({ kind }) => kind === "local");
+      if (unsaved) throw unsaved;
+    }).catch(onError);
+    this.poll = null;
+    if (this.isRunning) this.cancelTimer = clock.after(POLL_MS, () => void this.tick());
+  }
+
+  private async cleanUp(signal: AbortSignal): Promise<void> {
+    const { store, clock, onError } = this.options;
+    const now = clock.now();
+    if (Math.abs(now - this.cleanedAt) < millisecondsInHour) return;
+    for (const { id } of store.all().filter((dictation) => hasExpiredAudio(dictation, now))) {
+      if (signal.aborted) return;
+      await removeAudio(store, id).catch(onError);
+    }
+    this.cleanedAt = now;
+  }
+
+  private async askAbout(dictations: SentDictation[], signal: AbortSignal): Promise<OfficeError[]> {
+    const { api, store, clock, onRefused } = this.options;
+    const waiting = [...dictations];
+    const failures: OfficeError[] = [];
+    const askInSequence = async (): Promise<void> => {
+      for (let next = waiting.shift(); next && !signal.aborted; next = waiting.shift()) {
+        this.plan.noteAsked(next.id);
+        try {
+          await applyStatus(
+            store,
+            next.id,
+            await api.getStatus(next.serverId, signal),
+            clock.now(),
+          );
+        } catch (error) {
+          if (signal.aborted) return;
+          const isRejected = isOfficeError(error, "rejected");
+          // The office may have archived a done dictation, or the author removed it meanwhile.
+          if ((isRejected && next.state === "done") || !store.get(next.id)) continue;
+          failures.push(
+            error instanceof OfficeError ? error : new OfficeError("local", NOT_SAVED, error),
+          );
+          // Any other failure would most likely meet all that are waiting too.
+          if (!isRejected) return;
+        }
+      }
+    };
+    await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, askInSequence));
+    if (!signal.aborted && failures.some(({ kind }) => kind === "refused")) {
+      void this.stop();
+      onRefused();
+    }
+    return failures;
+  }
+}
