@@ -1,2 +1,12 @@
 export type * from "./devices";
+export { modeSchema, type Mode, type Range } from "./editList";
+export { barHeight, type Envelope } from "./envelope";
+export { RESERVE_BYTES } from "./liveTake";
+export { inspectM4a } from "./m4a";
+export { NO_MARKS, markedRange, type Marks } from "./marks";
+export { Recorder } from "./recorder";
+export type * from "./recorderTypes";
+export { Recording } from "./recording";
+export { renderWav } from "./render";
+export type { RecordingPlace } from "./takeFiles";
 export * from "./wav";

@@ -4,5 +4,6 @@ export * from "./disk";
 export * from "./domain";
 export * from "./limits";
 export * from "./record";
+export * from "./revisions";
 export * from "./version";
 export * from "./wire";

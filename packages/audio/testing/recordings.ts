@@ -1,0 +1,25 @@
+/** Makes and reads recordings without a microphone or a speaker. */
+import { bytesOf, wavHeader, type Recording } from "../src";
+import type { Placement } from "../src/editList";
+import { render } from "../src/render";
+import { takePath } from "../src/takeFiles";
+
+export async function addTake(
+  recording: Recording,
+  placement: Placement,
+  ...buffers: Int16Array[]
+) {
+  const { place } = recording;
+  const follower = await recording.beginTake(placement);
+  const path = takePath(place, follower.captured);
+  await place.disk.append(path, wavHeader(place.sampleRate));
+  for (const buffer of buffers) await place.disk.append(path, bytesOf(buffer));
+  await follower.catchUp(true);
+  await recording.finishTake(follower, placement, follower.length);
+}
+
+export async function samplesOf(recording: Recording) {
+  const samples = new Int16Array(recording.length);
+  await render(recording.place, recording.history.list, 0, samples);
+  return samples;
+}
