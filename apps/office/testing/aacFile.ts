@@ -36,14 +36,6 @@ function audioSpecificConfig(sampleRate: number): Uint8Array {
   return Uint8Array.of(bits >> 8, bits & 0xff);
 }
 
-/** The muxer writes the time of day into three headers, twice each, after their version and flags. */
-function clearTimestamps(file: Buffer): void {
-  for (const header of ["mvhd", "tkhd", "mdhd"]) {
-    const start = file.indexOf(header) + 8;
-    file.fill(0, start, start + 8);
-  }
-}
-
 /** A mono M4A file, rounded up to whole frames. Its bytes depend on the arguments alone. */
 export async function aacFile(
   durationMs: number,
@@ -54,6 +46,7 @@ export async function aacFile(
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
   const source = new EncodedAudioPacketSource("aac");
   output.addAudioTrack(source);
+  output.setMetadataTags({ creationTime: new Date(0) });
   await output.start();
 
   const frame = silentFrame(seed);
@@ -63,7 +56,5 @@ export async function aacFile(
     await source.add(packet, { decoderConfig });
   }
   await output.finalize();
-  const file = output.target.buffer!;
-  clearTimestamps(Buffer.from(file));
-  return new Uint8Array(file);
+  return new Uint8Array(output.target.buffer!);
 }

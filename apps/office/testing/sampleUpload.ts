@@ -87,3 +87,9 @@ export async function deliver(office: TestOffice, upload: SampleUpload): Promise
   const response = await call(office, token, "POST /dictations", formOf(upload));
   return receiptSchema.parse(await response.json()).serverId;
 }
+
+/** A reply's status and JSON body as one object. */
+export async function outcomeOf(reply: Promise<Response>): Promise<object> {
+  const response = await reply;
+  return { status: response.status, ...((await response.json()) as object) };
+}

@@ -2,19 +2,17 @@
 import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import { LIMITS, type UploadMetadata } from "@dictation/protocol";
-import { EncodedPacketSink, FilePathSource, Input, MP4 } from "mediabunny";
+import { FilePathSource, Input, MP4 } from "mediabunny";
 import { Refusal } from "../refusal";
 
 const JPEG_SIGNATURE = Buffer.of(0xff, 0xd8, 0xff);
 
-/** Null for anything but a whole MP4 file whose only track is audio. */
+/** Null for anything but an MP4 file whose only track is audio. */
 async function probe(path: string): Promise<{ codec: string | null; durationMs: number } | null> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4] });
   try {
     const [track, ...others] = await input.getTracks();
     if (!track?.isAudioTrack() || others.length > 0) return null;
-    // The index of a file that was cut short still promises the full length.
-    if (!(await new EncodedPacketSink(track).getPacket(Infinity))) return null;
     return { codec: await track.getCodec(), durationMs: (await track.computeDuration()) * 1000 };
   } catch (error) {
     // A failing disk is not the sender's fault.
