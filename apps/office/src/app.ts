@@ -12,7 +12,7 @@ import { isPageNavigation, webAppRoutes } from "./webApp";
 const NOT_FOUND: ErrorReply = { error: "not_found", message: "There is nothing at this address." };
 
 export function createApp(office: Office): Hono<NodeEnv> {
-  const app = new Hono<NodeEnv>();
+  const app = new Hono<NodeEnv>({ strict: false });
 
   // Under another host name the app could not sign in, and would keep its drafts apart.
   app.use(async (c, next) => {

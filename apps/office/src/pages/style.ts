@@ -29,8 +29,11 @@ a:active, button:active { opacity: 0.6; }
 
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 8px; }
 .row > :first-child { margin-right: auto; }
-header.row { margin-bottom: 12px; column-gap: 16px; }
-header a { padding: 11px 0; font-weight: 600; text-decoration: none; }
+header.row { margin-bottom: 12px; column-gap: 12px; }
+header :is(a, button) {
+  padding: 12px 0; border: 0; background: none; color: var(--accent);
+  font-size: 0.875rem; font-weight: 500; text-decoration: none;
+}
 .card {
   margin: 10px 0; padding: 14px;
   border: 1px solid var(--line); border-radius: 16px; background: var(--card);
@@ -57,7 +60,7 @@ input, textarea { display: block; width: 100%; border-color: var(--muted); resiz
 button { font-weight: 600; cursor: pointer; }
 button.main { border-color: var(--accent); background: var(--accent); color: var(--on-accent); }
 .actions { display: flex; flex-wrap: wrap; gap: 10px; margin-top: 16px; }
-.actions button { flex: 1 1 9.5rem; }
+.actions button { flex: auto; }
 
 audio { display: block; width: 100%; margin: 16px 0; }
 dl.card { display: grid; grid-template-columns: 7.5rem 1fr; align-items: baseline; gap: 8px 12px; }
