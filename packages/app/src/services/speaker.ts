@@ -6,10 +6,10 @@ import {
   wavHeader,
 } from "@dictation/audio";
 import { SCRATCH_FOLDER } from "@dictation/protocol";
-import uuid from "react-native-uuid";
 import { preparePlayback } from "./audioSession";
 import { fileAt } from "./dataFolder";
 import { discardFile, disk } from "./files";
+import { newId } from "./ids";
 import { type Playlist, startPlaylist } from "./playlist";
 
 /** A WAV file with the queue's samples from `start` up to `end`. */
@@ -44,7 +44,7 @@ class WindowQueue implements SpeakerQueue {
   }
 
   async add(samples: Int16Array): Promise<void> {
-    const path = `${SCRATCH_FOLDER}/${uuid.v4()}.wav`;
+    const path = `${SCRATCH_FOLDER}/${newId()}.wav`;
     await disk.append(path, wavHeader(this.sampleRate, samples.length));
     await disk.append(path, bytesOf(samples));
     const { uri } = fileAt(path);
