@@ -53,9 +53,12 @@ export async function writeBody(
   }
 }
 
-/** No file holds the audio's hash, and JSON holds no line break, so no content can end a part. */
+/**
+ * No content can hold this, since all of it was fixed before the audio's hash was known. The prefix
+ * sets it apart from the hash in the metadata, which some parsers would take for a boundary.
+ */
 function boundaryOf({ audio }: Upload): string {
-  return audio.sha256;
+  return `part-${audio.sha256.slice(0, 40)}`;
 }
 
 /** Headers hold only fixed words and checked ids. All that the author typed is inside the JSON. */

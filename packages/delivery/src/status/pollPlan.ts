@@ -1,6 +1,7 @@
 /** Chooses the dictations to ask about, so that polling costs no more with 2,000 than with 30. */
 import type { Dictation } from "@dictation/protocol";
 import { millisecondsInDay } from "date-fns/constants";
+import { timestamp } from "../clock";
 import { logOf } from "../deliveryLog";
 import { doneForMs } from "./cleanUp";
 
@@ -20,7 +21,8 @@ export class PollPlan {
   next(dictations: readonly Dictation[], now: number): SentDictation[] {
     this.polls += 1;
     const open = dictations.filter(isSent).filter(({ state }) => state !== "done");
-    const justSent = open.filter((dictation) => now - sentAt(dictation) < JUST_SENT.forMs);
+    const since = timestamp(now - JUST_SENT.forMs);
+    const justSent = open.filter((dictation) => sentAt(dictation) > since);
     const chosen = newestFirst(justSent).slice(0, JUST_SENT.count);
     if (this.polls < this.nextRotation) return chosen;
     this.nextRotation = this.polls + ROTATION.everyPolls;
@@ -52,14 +54,12 @@ function isSent(dictation: Dictation): dictation is SentDictation {
   return dictation.serverId !== null;
 }
 
-function sentAt(dictation: Dictation): number {
+/** The phone writes its times in UTC, so they compare as text, which spares parsing 2,000 each poll. */
+function sentAt(dictation: Dictation): string {
   const log = logOf(dictation);
-  return Date.parse(log.sentAt ?? log.queuedAt);
+  return log.sentAt ?? log.queuedAt;
 }
 
 function newestFirst(dictations: SentDictation[]): SentDictation[] {
-  return dictations
-    .map((dictation) => ({ dictation, time: sentAt(dictation) }))
-    .sort((a, b) => b.time - a.time)
-    .map(({ dictation }) => dictation);
+  return dictations.sort((a, b) => Number(sentAt(a) < sentAt(b)) - Number(sentAt(a) > sentAt(b)));
 }

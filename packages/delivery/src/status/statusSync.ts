@@ -34,6 +34,7 @@ export class StatusSync {
   private conditions: Conditions;
   private isRunning = false;
   private cleanedAt = -Infinity;
+  private warnedAt = -Infinity;
   private cancelTimer: CancelTimer | undefined;
 
   constructor(options: StatusSyncOptions) {
@@ -87,7 +88,11 @@ export class StatusSync {
       if (this.conditions.connection === "offline") return;
       const failures = await this.askAbout(this.plan.next(store.all(), clock.now()), signal);
       const unsaved = failures.find(({ kind }) => kind === "local");
-      if (unsaved) throw unsaved;
+      // A full disk fails every poll, and the author need not hear of it every few seconds.
+      if (unsaved && isAnHourFrom(this.warnedAt, clock.now())) {
+        this.warnedAt = clock.now();
+        onError(unsaved);
+      }
     }).catch(onError);
     this.poll = null;
     if (this.isRunning) this.cancelTimer = clock.after(POLL_MS, () => void this.tick());
@@ -96,7 +101,7 @@ export class StatusSync {
   private async cleanUp(signal: AbortSignal): Promise<void> {
     const { store, clock, onError } = this.options;
     const now = clock.now();
-    if (Math.abs(now - this.cleanedAt) < millisecondsInHour) return;
+    if (!isAnHourFrom(this.cleanedAt, now)) return;
     for (const { id } of store.all().filter((dictation) => hasExpiredAudio(dictation, now))) {
       if (signal.aborted) return;
       await removeAudio(store, id).catch(onError);
@@ -138,4 +143,9 @@ export class StatusSync {
     }
     return failures;
   }
+}
+
+/** Either way round, since the phone's clock can be set back. */
+function isAnHourFrom(then: number, now: number): boolean {
+  return Math.abs(now - then) >= millisecondsInHour;
 }

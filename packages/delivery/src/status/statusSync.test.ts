@@ -1,0 +1,212 @@
+import type { Dictation } from "@dictation/protocol";
+import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import { beforeEach, expect, type Mock, test, vi } from "vitest";
+import { type OfficeApi, StatusSync, systemClock, uploadOf } from "..";
+import { MemoryOffice } from "../../testing/memoryOffice";
+import { MemoryStore } from "../../testing/memoryStore";
+import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
+import { fakeTime, pass } from "../../testing/scriptedPhone";
+import { silence } from "../../testing/scriptedWire";
+import { noAnswer, signInRefused } from "../office/officeError";
+import { acknowledged, frozen } from "../outbox/transitions";
+
+const DAY = 86_400_000;
+
+let disk: MemoryDisk;
+let office: MemoryOffice;
+let store: MemoryStore;
+let sync: StatusSync;
+let getStatus: Mock<OfficeApi["getStatus"]>;
+let onRefused: Mock;
+let onError: Mock;
+
+beforeEach(() => {
+  fakeTime();
+  [disk, office, onRefused, onError] = [new MemoryDisk(), new MemoryOffice(), vi.fn(), vi.fn()];
+  store = new MemoryStore(disk);
+  const api = office.apiFor("lawyer", disk);
+  getStatus = vi.fn(api.getStatus);
+  sync = new StatusSync({
+    api: { ...api, getStatus },
+    store,
+    clock: systemClock,
+    conditions: ONLINE,
+    onRefused,
+    onError,
+  });
+});
+
+async function sent(agoMs = 0): Promise<{ id: string; serverId: string }> {
+  const at = Date.now() - agoMs;
+  const queued = frozen(sampleDraft(), RECIPIENTS, at);
+  const dictation: Dictation = {
+    ...queued,
+    audio: await writeAudio(disk, queued.id, Uint8Array.of(1)),
+  };
+  await disk.append(`${queued.id}/takes/1.wav`, Uint8Array.of(2));
+  const watch = {
+    signal: new AbortController().signal,
+    beforeFirstByte: async () => {},
+    onProgress: () => {},
+  };
+  const { serverId } = await office
+    .apiFor("lawyer", disk)
+    .upload(uploadOf(dictation, "lawyer"), watch);
+  return { id: store.add(acknowledged(dictation, serverId, at)), serverId };
+}
+
+async function leaveFor(ms: number): Promise<void> {
+  sync.setConditions({ ...ONLINE, foreground: false });
+  await pass(ms);
+  sync.setConditions(ONLINE);
+  await pass();
+}
+
+test("a refresh brings the state, the history and the text, and done removes only the takes", async () => {
+  const { id, serverId } = await sent();
+  office.setState(serverId, "in_progress");
+  office.setState(serverId, "done", "Dear Sir,");
+  await sync.refresh();
+  expect(store.get(id)).toMatchObject({ state: "done", hasText: true });
+  expect(store.get(id)?.events.map(({ state }) => state)).toEqual([
+    "queued",
+    "sent",
+    "in_progress",
+    "done",
+  ]);
+  expect(store.texts.get(id)).toBe("Dear Sir,");
+  expect(await disk.list(id)).toEqual(["audio.m4a"]);
+});
+
+test("a refresh picks up text that was corrected after done", async () => {
+  const { id, serverId } = await sent();
+  for (const text of ["15 mg", "50 mg"]) {
+    office.setState(serverId, "done", text);
+    await sync.refresh();
+    expect(store.texts.get(id)).toBe(text);
+  }
+});
+
+test("an unchanged or an earlier state writes nothing", async () => {
+  const { id, serverId } = await sent();
+  office.setState(serverId, "in_progress");
+  await sync.refresh();
+  const record = store.get(id);
+  await sync.refresh();
+  office.setState(serverId, "sent");
+  await sync.refresh();
+  expect(store.get(id)).toBe(record);
+});
+
+test("an office that keeps no history still gives one", async () => {
+  const { id, serverId } = await sent();
+  getStatus.mockResolvedValue({ serverId, state: "done", events: [], recognizedText: null });
+  await sync.refresh();
+  expect(store.get(id)?.events.map(({ state }) => state)).toEqual(["queued", "sent", "done"]);
+});
+
+test("what was just sent shows its text within 5 seconds, and is then left alone", async () => {
+  sync.start();
+  await pass();
+  const { id, serverId } = await sent();
+  office.setState(serverId, "done", "Call the court.");
+  await pass(5000);
+  expect(store.texts.get(id)).toBe("Call the court.");
+  await pass(600_000);
+  expect(getStatus).toHaveBeenCalledOnce();
+});
+
+test("2,000 open dictations cost 40 requests a minute, and each gets its turn", async () => {
+  for (let index = 0; index < 2000; index++) await sent(DAY + index);
+  sync.start();
+  await pass(59_000);
+  expect(getStatus).toHaveBeenCalledTimes(40);
+  await pass(49 * 60_000);
+  expect(new Set(getStatus.mock.calls.map(([serverId]) => serverId)).size).toBe(2000);
+});
+
+test.each([{ foreground: false }, { connection: "offline" as const }])(
+  "nothing is asked with %j, and polling resumes at once",
+  async (change) => {
+    await sent(DAY);
+    sync.setConditions({ ...ONLINE, ...change });
+    sync.start();
+    await pass(600_000);
+    expect(getStatus).not.toHaveBeenCalled();
+    sync.setConditions(ONLINE);
+    await pass();
+    expect(getStatus).toHaveBeenCalledOnce();
+  },
+);
+
+test("an unreachable office changes nothing: polls stay quiet and a refresh says so", async () => {
+  const { id } = await sent();
+  const record = store.get(id);
+  getStatus.mockRejectedValue(noAnswer());
+  sync.start();
+  await pass(60_000);
+  await expect(sync.refresh()).rejects.toThrow(/^Server unreachable/);
+  expect(store.get(id)).toBe(record);
+  expect(onError).not.toHaveBeenCalled();
+});
+
+test("dictations that the office does not know hide no other's status", async () => {
+  const known = await sent(DAY);
+  for (let index = 0; index < 9; index++) office.held.delete((await sent()).serverId);
+  office.setState(known.serverId, "done");
+  await expect(sync.refresh()).rejects.toThrow(/no such dictation/);
+  expect(store.get(known.id)?.state).toBe("done");
+});
+
+test("a refusal is reported once and ends the polling", async () => {
+  await Promise.all([sent(), sent(), sent()]);
+  getStatus.mockRejectedValue(signInRefused());
+  sync.start();
+  await pass(60_000);
+  expect(onRefused).toHaveBeenCalledOnce();
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+test("text that cannot be saved is reported once, and the dictation stays open until it is", async () => {
+  const { id, serverId } = await sent();
+  office.setState(serverId, "done", "Dear Sir,");
+  const saveText = vi.spyOn(store, "saveText").mockRejectedValue(new Error("ENOSPC"));
+  sync.start();
+  await pass(60_000);
+  expect(onError).toHaveBeenCalledOnce();
+  expect(store.get(id)).toMatchObject({ state: "sent", hasText: false });
+  saveText.mockRestore();
+  await pass(5000);
+  expect(store.get(id)).toMatchObject({ state: "done", hasText: true });
+});
+
+test("neither a refresh nor a stop waits for a poll that hangs", async () => {
+  const { id, serverId } = await sent();
+  getStatus.mockImplementationOnce((_serverId, signal) => silence({ signal }));
+  sync.start();
+  await pass();
+  office.setState(serverId, "in_progress");
+  await sync.refresh();
+  expect(store.get(id)?.state).toBe("in_progress");
+  getStatus.mockImplementation((_serverId, signal) => silence({ signal }));
+  await pass(5000);
+  await sync.stop();
+  await pass();
+  expect(getStatus).toHaveBeenCalledTimes(3);
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+test("audio goes 30 days after the app first saw done, and unfinished work never does", async () => {
+  const [done, open, failed] = [await sent(90 * DAY), await sent(90 * DAY), await sent(90 * DAY)];
+  await store.update(failed.id, (record) => ({ ...record, state: "failed", serverId: null }));
+  office.setState(done.serverId, "done", "Dear Sir,");
+  await pass(10 * DAY);
+  sync.start();
+  await pass();
+  await leaveFor(29 * DAY);
+  expect(await disk.list(done.id)).toEqual(["audio.m4a"]);
+  await leaveFor(DAY);
+  expect(await disk.list(done.id)).toEqual([]);
+  expect(store.get(done.id)).toMatchObject({ state: "done", audio: null, hasText: true });
+  for (const { id } of [open, failed]) expect(await disk.list(id)).toEqual(["audio.m4a", "takes"]);
+});

@@ -1,0 +1,127 @@
+/** The real tokens, HTTP client and outbox, on a scripted network and vitest's fake timers. */
+import type { Dictation, UploadMetadata } from "@dictation/protocol";
+import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import { onTestFinished, vi } from "vitest";
+import {
+  type Activity,
+  type Conditions,
+  httpOffice,
+  type OfficeApi,
+  Outbox,
+  type PrepareAudio,
+  type SendFile,
+  systemClock,
+  Tokens,
+} from "../src";
+import { MemoryStore } from "./memoryStore";
+import { MemoryVault } from "./memoryVault";
+import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "./samples";
+import { authorizationOf, json, OFFICE, ScriptedWire } from "./scriptedWire";
+
+export function fakeTime(): void {
+  vi.useFakeTimers({ now: new Date(2026, 2, 2, 12) });
+  onTestFinished(() => void vi.useRealTimers());
+}
+
+export async function pass(ms = 0): Promise<void> {
+  await vi.advanceTimersByTimeAsync(ms);
+}
+
+export async function signedInPhone(): Promise<ScriptedPhone> {
+  fakeTime();
+  const phone = new ScriptedPhone();
+  await phone.newTokens().redeem(authorizationOf("lawyer"));
+  await phone.launch();
+  return phone;
+}
+
+export class ScriptedPhone {
+  readonly wire = new ScriptedWire();
+  disk = new MemoryDisk();
+  vault = new MemoryVault();
+  store = new MemoryStore(this.disk);
+  outbox!: Outbox;
+  activity: Record<string, Activity> = {};
+  /** The metadata of each upload that reached the office whole. */
+  readonly received: UploadMetadata[] = [];
+
+  readonly accept: SendFile = async ({ path, onProgress }) => {
+    const body = this.disk.bytesOf(path);
+    const [metadataLine = ""] =
+      /^\{.*/m.exec(new TextDecoder().decode(body.subarray(0, 8192))) ?? [];
+    const metadata = JSON.parse(metadataLine) as UploadMetadata;
+    onProgress(body.length, body.length);
+    this.received.push(metadata);
+    return json(200, {
+      serverId: `at-${metadata.id}`,
+      id: metadata.id,
+      audioSha256: metadata.audio.sha256,
+    });
+  };
+
+  readonly sendFile = vi.fn(this.accept);
+  readonly encode: PrepareAudio = ({ id, durationMs }) =>
+    writeAudio(this.disk, id, new TextEncoder().encode(`${durationMs} ms of ${id}`));
+  readonly prepareAudio = vi.fn(this.encode);
+  readonly onRefused = vi.fn<() => void>();
+  readonly onError = vi.fn<(error: unknown) => void>();
+  private conditions = ONLINE;
+
+  newTokens(office = OFFICE): Tokens {
+    return new Tokens({ office, vault: this.vault, fetch: this.wire.fetch, clock: systemClock });
+  }
+
+  newApi(office = OFFICE, tokens = this.newTokens(office)): OfficeApi {
+    const { disk, sendFile, wire } = this;
+    return httpOffice({
+      serverUrl: office.serverUrl,
+      tokens,
+      fetch: wire.fetch,
+      sendFile,
+      disk,
+      clock: systemClock,
+    });
+  }
+
+  async launch(): Promise<void> {
+    const { store, conditions, prepareAudio, onRefused, onError } = this;
+    this.outbox = new Outbox({
+      api: this.newApi(),
+      clock: systemClock,
+      authorCode: "lawyer",
+      onActivity: (byId) => (this.activity = byId),
+      store,
+      conditions,
+      prepareAudio,
+      onRefused,
+      onError,
+    });
+    await this.outbox.start();
+    await pass();
+  }
+
+  /** The old outbox winds down on storage that the next launch never sees. */
+  async kill(): Promise<void> {
+    this.disk = this.disk.snapshot();
+    this.vault = this.vault.snapshot();
+    this.store = new MemoryStore(this.disk, this.store.all());
+    await this.outbox.stop();
+  }
+
+  async send(changes: Partial<Dictation> = {}): Promise<string> {
+    const id = this.store.add(sampleDraft(changes));
+    await this.outbox.send(id, RECIPIENTS);
+    await pass();
+    return id;
+  }
+
+  async set(changes: Partial<Conditions>): Promise<void> {
+    this.conditions = { ...this.conditions, ...changes };
+    this.outbox.setConditions(this.conditions);
+    await pass();
+  }
+
+  record(id: string): Dictation {
+    return this.store.get(id)!;
+  }
+}
