@@ -45,7 +45,8 @@ export const signInHeaders = headersWith({
 const OWN_DATA = [SELF, "blob:", "data:"];
 
 export const webAppHeaders = headersWith({
-  scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+  // An AudioWorklet counts as a script, and the app keeps its own in a blob to record offline.
+  scriptSrc: [SELF, "blob:", "'wasm-unsafe-eval'"],
   workerSrc: [SELF, "blob:"],
   imgSrc: OWN_DATA,
   mediaSrc: OWN_DATA,
