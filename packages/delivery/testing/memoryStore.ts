@@ -1,6 +1,5 @@
-import { type Dictation, dictationSchema, type Disk } from "@dictation/protocol";
+import { type Dictation, dictationSchema, type Disk, takingTurns } from "@dictation/protocol";
 import type { DictationStore } from "../src";
-import { takingTurns } from "../src/inTurn";
 
 export class MemoryStore implements DictationStore {
   records = new Map<string, Dictation>();

@@ -22,6 +22,11 @@ const stateSchema = z.enum([
 export type DictationState = z.infer<typeof stateSchema>;
 
 export const dictationSchema = detailsSchema.extend({
+  // A draft keeps text that is past its limit, so none is lost or cut short. Send refuses it.
+  title: z.string(),
+  instruction: z.string(),
+  barcode: z.string().nullable(),
+  fields: z.array(z.object({ label: z.string(), value: z.string() })),
   state: stateSchema,
   /** Fixed when the draft is made, since all its takes share one sample rate. */
   quality: qualitySchema,

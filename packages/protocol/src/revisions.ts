@@ -1,14 +1,6 @@
 import type { z } from "zod";
 import type { Disk } from "./disk";
-
-/** Null for text that is cut short, or that is not what the schema describes. */
-export function parseJson<T>(text: string, schema: z.ZodType<T>): T | null {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
+import { parseJson } from "./json";
 
 export async function readWhole(disk: Disk, path: string): Promise<Uint8Array> {
   const bytes = new Uint8Array(await disk.size(path));

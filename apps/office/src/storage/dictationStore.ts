@@ -2,7 +2,7 @@
 import { createHash } from "node:crypto";
 import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import type { UploadMetadata } from "@dictation/protocol";
+import { type UploadMetadata, takingTurns } from "@dictation/protocol";
 import { arrived, type OfficeDictation } from "../dictation";
 import { makeFolder, moveDurably, readJson, writeJson } from "./durable";
 
@@ -23,7 +23,8 @@ export function serverIdFor({ authorCode, id }: UploadMetadata): string {
 export class DictationStore {
   readonly #root: string;
   readonly #incoming: string;
-  #lastChange: Promise<unknown> = Promise.resolve();
+  /** Changes run one at a time, since each reads before it writes. */
+  readonly #inTurn = takingTurns();
 
   private constructor(dataDir: string) {
     this.#root = join(dataDir, "dictations");
@@ -93,12 +94,5 @@ export class DictationStore {
       if (!held) throw new Error(`The office holds no dictation ${serverId}.`);
       await writeJson(join(this.folderOf(serverId), METADATA_FILE), change(held));
     });
-  }
-
-  /** Changes run one at a time, since each reads before it writes. */
-  #inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-    const result = this.#lastChange.then(change, change);
-    this.#lastChange = result;
-    return result;
   }
 }

@@ -1,4 +1,5 @@
 /** One short request and its whole answer. Everything but the upload goes through here. */
+import { parseJson } from "@dictation/protocol";
 import type { z } from "zod";
 import type { Clock } from "../clock";
 import { noAnswer } from "./officeError";
@@ -66,16 +67,7 @@ export function orAbort<Result>(work: Promise<Result>, signal?: AbortSignal): Pr
   });
 }
 
-/** Undefined for text that is not JSON of this shape. */
-export function parseJson<Shape>(schema: z.ZodType<Shape>, text: string): Shape | undefined {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
-
-/** Undefined unless the reply is a 2xx with a body of this shape. */
-export function successOf<Shape>(schema: z.ZodType<Shape>, reply: Reply): Shape | undefined {
-  return reply.status >= 200 && reply.status < 300 ? parseJson(schema, reply.body) : undefined;
+/** Null unless the reply is a 2xx with a body of this shape. */
+export function successOf<Shape>(schema: z.ZodType<Shape>, reply: Reply): Shape | null {
+  return reply.status >= 200 && reply.status < 300 ? parseJson(reply.body, schema) : null;
 }

@@ -9,8 +9,9 @@ import {
   type StatusReply,
   statusReplySchema,
   type UploadMetadata,
+  parseJson,
 } from "@dictation/protocol";
-import { parseJson, type Reply, successOf } from "./exchange";
+import { type Reply, successOf } from "./exchange";
 import { OfficeError, strangeAnswer } from "./officeError";
 
 /** The office's words are stored in a record and shown in a row, so their length is bounded. */
@@ -53,7 +54,7 @@ export function readReceipt(reply: Reply, { id, audio }: UploadMetadata): Receip
       `The office did not confirm that it has this dictation (HTTP ${reply.status}). Try again later.`,
     );
   }
-  const explanation = parseJson(errorReplySchema, reply.body);
+  const explanation = parseJson(reply.body, errorReplySchema);
   throw new OfficeError(
     reply.status === 409 ? "conflict" : "rejected",
     messageOf(reply, explanation),
@@ -62,7 +63,7 @@ export function readReceipt(reply: Reply, { id, audio }: UploadMetadata): Receip
 
 /** A 4xx without the protocol's body comes from something other than the office. */
 function shortRequestError(reply: Reply): OfficeError {
-  const explanation = isRejection(reply) && parseJson(errorReplySchema, reply.body);
+  const explanation = isRejection(reply) && parseJson(reply.body, errorReplySchema);
   return explanation ? new OfficeError("rejected", messageOf(reply, explanation)) : strangeAnswer();
 }
 
@@ -70,7 +71,7 @@ function isRejection({ status }: Reply): boolean {
   return status >= 400 && status < 500 && status !== 408;
 }
 
-function messageOf({ status }: Reply, explanation: ErrorReply | undefined): string {
+function messageOf({ status }: Reply, explanation: ErrorReply | null): string {
   return (
     PAIRING_MESSAGES.get(explanation?.error ?? "") ||
     explanation?.message.trim().slice(0, MESSAGE_LENGTH) ||

@@ -1,8 +1,7 @@
 /** The phone's one sign-in, as the vault holds it. */
+import { type InTurn, takingTurns, parseJson } from "@dictation/protocol";
 import { z } from "zod";
-import { type InTurn, takingTurns } from "../inTurn";
 import type { Vault } from "../platform";
-import { parseJson } from "./exchange";
 import { OfficeError, signInRefused } from "./officeError";
 
 const KEYS = {
@@ -50,7 +49,7 @@ export class SignInStore {
       Promise.all([vault.read(KEYS.label), vault.read(KEYS.access), vault.read(KEYS.refresh)]),
     );
     this.assertCurrent(generation);
-    const label = parseJson(labelSchema, labelText ?? "");
+    const label = parseJson(labelText ?? "", labelSchema);
     if (!label || !accessToken) throw signInRefused();
     return { ...label, accessToken, refreshToken };
   }

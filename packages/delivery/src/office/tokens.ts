@@ -1,8 +1,9 @@
 /** Gets an office's tokens and keeps them fresh. */
+import { parseJson } from "@dictation/protocol";
 import { z } from "zod";
 import type { Authorization, Vault } from "../platform";
 import { type OfficeAddress, officeAddressSchema } from "./discovery";
-import { exchange, type Network, parseJson, successOf } from "./exchange";
+import { exchange, type Network, successOf } from "./exchange";
 import { signInRefused, strangeAnswer } from "./officeError";
 import { isRefusal } from "./replies";
 import { type SignIn, SignInStore } from "./signInStore";
@@ -103,7 +104,7 @@ export class Tokens {
       headers: { "Content-Type": "application/x-www-form-urlencoded" },
       body: new URLSearchParams({ ...form, client_id: clientId }).toString(),
     });
-    const isInvalidGrant = reply.status < 500 && parseJson(invalidGrantSchema, reply.body);
+    const isInvalidGrant = reply.status < 500 && parseJson(reply.body, invalidGrantSchema);
     if (isRefusal(reply) || isInvalidGrant) throw signInRefused();
     const grant = successOf(grantSchema, reply);
     if (!grant) throw strangeAnswer();

@@ -1,9 +1,9 @@
 /** Follows sent dictations through the office while the app is in the foreground. */
+import { type InTurn, takingTurns } from "@dictation/protocol";
 import { millisecondsInHour } from "date-fns/constants";
 import type { CancelTimer, Clock } from "../clock";
 import { type Conditions, isFreshChance } from "../conditions";
 import type { DictationStore } from "../dictationStore";
-import { type InTurn, takingTurns } from "../inTurn";
 import type { OfficeApi } from "../office/officeApi";
 import { isOfficeError, noAnswer, OfficeError } from "../office/officeError";
 import { applyStatus } from "./applyStatus";

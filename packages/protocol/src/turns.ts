@@ -9,3 +9,13 @@ export function takingTurns(): InTurn {
     return result;
   };
 }
+
+/** The same for each key. Jobs under different keys run side by side. */
+export function turnsByKey(): <Result>(key: string, job: () => Promise<Result>) => Promise<Result> {
+  const turns = new Map<string, InTurn>();
+  return (key, job) => {
+    const inTurn = turns.get(key) ?? takingTurns();
+    turns.set(key, inTurn);
+    return inTurn(job);
+  };
+}
