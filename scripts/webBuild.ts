@@ -48,7 +48,7 @@ async function exportWeb(): Promise<void> {
   } catch (cause) {
     const { stdout, stderr } = cause as { stdout: string; stderr: string };
     console.error(stdout + stderr);
-    throw new Error("The browser app did not build. Expo's output is above.", { cause });
+    throw new Error("The browser app did not build. Expo's output is above.");
   }
 }
 

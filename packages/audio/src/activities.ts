@@ -1,7 +1,7 @@
 /** The three things that a recorder can be busy with. */
 import type { Activity, Deck } from "./deck";
 import { LiveTake, isNearlyFull } from "./liveTake";
-import { within } from "./marks";
+import { NO_MARKS, within } from "./marks";
 import { woundSeconds } from "./moves";
 import { Playback, type Passage } from "./playback";
 import type { Direction, Notice } from "./recorderTypes";
@@ -34,7 +34,7 @@ export async function startTake(deck: Deck): Promise<Activity | null> {
   let warnAt =
     take.room - Math.min(LIMIT_WARNING_SECONDS * sampleRate, limit * LIMIT_WARNING_SHARE);
   const startedAt = performance.now();
-  deck.show({ take: { from: at, before } });
+  deck.show({ take: { from: at, before }, marks: NO_MARKS });
 
   return {
     kind: "take",
@@ -90,7 +90,7 @@ export function startPlayback(deck: Deck, passage: Passage): Activity {
   };
 }
 
-/** With direction 0 the cursor stands still, and a finger moves it by `seek`. */
+/** With direction 0 the cursor stands still, for a finger to move. */
 export function startWind(deck: Deck, direction: Direction | 0, listening: boolean): Activity {
   const since = performance.now();
   let wound = 0;

@@ -28,9 +28,9 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
   return { length, samplesPerPeak, peakAt };
 }
 
-/** From 0 to 1. The square root of the amplitude shows soft speech without swelling the room's noise. */
+/** From 0 to 1. A mildly compressed scale shows soft speech without swelling the room's noise. */
 export function heightOf(peak: number): number {
-  return peak === 0 ? 0 : 10 ** ((peak - LOUDEST_PEAK) / STEPS_PER_DECIBEL / 40);
+  return peak === 0 ? 0 : 10 ** ((peak - LOUDEST_PEAK) / STEPS_PER_DECIBEL / 30);
 }
 
 /** A wide bar is sampled, not scanned, so an hour costs no more to draw than a minute. */

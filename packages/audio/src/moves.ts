@@ -11,13 +11,15 @@ const JOIN_CONTEXT_SECONDS = 2;
 const FIRST_WIND_SPEED = 8;
 const TOP_WIND_SPEED = 320;
 
-export type Move = Extract<Command, { type: "skip" | "jump" | "stepPause" | "seek" }>;
+export type Move = Extract<Command, { type: "skip" | "jump" | "stepPause" | "seek" | "shift" }>;
 
 export function destinationOf(move: Move, view: RecorderView, sampleRate: number): number {
   const { cursor, envelope } = view;
   switch (move.type) {
     case "seek":
       return within(move.to, envelope.length);
+    case "shift":
+      return within(cursor + move.by, envelope.length);
     case "skip":
       return within(cursor + move.direction * SKIP_SECONDS * sampleRate, envelope.length);
     case "jump":

@@ -93,6 +93,7 @@ export class Recorder {
       case "skip":
       case "jump":
       case "stepPause":
+      case "shift":
       case "seek": {
         const to = destinationOf(command, this.view, sampleRate);
         return this.activity?.kind === "playback"

@@ -10,6 +10,7 @@ export type Command =
   | { type: "record" | "pause" | "play" | "stop" | "hearRange" | "hearJoin" }
   | { type: "skip" | "jump" | "stepPause"; direction: Direction }
   | { type: "seek"; to: number }
+  | { type: "shift"; by: number }
   /** A held wind button, or with direction 0 a finger on the waveform. Both last until `release`. */
   | { type: "hold"; direction: Direction | 0 }
   | { type: "release" }

@@ -19,6 +19,7 @@ export const TRANSITIONS: Record<Command["type"], Rules> = {
   jump: ENDS_A_TAKE,
   stepPause: ENDS_A_TAKE,
   seek: ENDS_A_TAKE,
+  shift: ENDS_A_TAKE,
   hold: ENDS_A_TAKE,
   mode: ENDS_A_TAKE,
   mark: ENDS_A_TAKE,

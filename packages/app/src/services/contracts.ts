@@ -25,5 +25,14 @@ export interface EncodeJob {
 }
 export type EncodeAac = (job: EncodeJob) => Promise<void>;
 
-/** Null where the platform has no share sheet. */
-export type ShareText = ((text: string) => Promise<void>) | null;
+/** Hands the text to another app, as a `.txt` file. */
+export type ShareText = (text: string) => Promise<void>;
+
+export interface Host {
+  /** What Server Link starts with. */
+  suggestedAddress: string;
+  signInClient: { clientId: string; redirectUri: string };
+  openSettings(): Promise<void>;
+  /** Tells the user where to grant a permission that was denied. */
+  permissionHelp: string;
+}

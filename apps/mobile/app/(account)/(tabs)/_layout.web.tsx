@@ -1,0 +1,34 @@
+import { Icon } from "@dictation/app/components/Icon";
+import { useTabs } from "@dictation/app/state/useTabs";
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { useUnistyles } from "react-native-unistyles";
+
+/** In a browser, the native tabs are a pill without icons that covers the title. */
+export default function TabsLayout(): ReactNode {
+  const { colors, type } = useUnistyles().theme;
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle: { height: 60, backgroundColor: colors.bar },
+        tabBarLabelStyle: type.caption,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: { color: colors.onAccent },
+      }}
+    >
+      {useTabs().map(({ name, title, icon, badge }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarBadge: badge || undefined,
+            tabBarAccessibilityLabel: badge ? `${title}, ${badge} undelivered` : title,
+            tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? "accent" : "muted"} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

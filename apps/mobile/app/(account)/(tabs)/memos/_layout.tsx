@@ -1,0 +1,3 @@
+import { tabStack } from "@dictation/app/components/TabStack";
+
+export default tabStack("Memos");

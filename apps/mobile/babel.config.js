@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  plugins: [
+    ["react-native-unistyles/plugin", { root: "app", autoProcessPaths: ["packages/app/src"] }],
+  ],
+};

@@ -1,0 +1,44 @@
+import { LegendList } from "@legendapp/list/react-native";
+import type { ComponentType, ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+const USUAL_CARD_HEIGHT = 120;
+
+interface CardListProps {
+  ids: string[];
+  /** Gets only an id, and subscribes to the rest itself. */
+  Row: ComponentType<{ id: string }>;
+  empty: ReactElement | null;
+  refreshing?: boolean;
+  onRefresh?(): void;
+}
+
+export function CardList({ ids, Row, empty, ...refresh }: CardListProps): ReactNode {
+  return (
+    <LegendList
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <Row id={item} />
+        </View>
+      )}
+      recycleItems={false}
+      estimatedItemSize={USUAL_CARD_HEIGHT}
+      ListEmptyComponent={empty}
+      contentInsetAdjustmentBehavior="automatic"
+      nestedScrollEnabled
+      style={{ flex: 1 }}
+      {...refresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.xs,
+    paddingBottom: theme.space.sm,
+  },
+}));

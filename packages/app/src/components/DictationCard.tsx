@@ -1,0 +1,63 @@
+import type { Dictation } from "@dictation/protocol";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { useNow } from "../state/useNow";
+import { counted, titleOf } from "../ui/format";
+import type { Colors } from "../ui/palette";
+import { Chip } from "./Chip";
+import { Icon } from "./Icon";
+import { Card, Line } from "./Layout";
+import { Txt } from "./Txt";
+
+const MINUTE_MS = 60_000;
+
+interface DictationCardProps extends PropsWithChildren {
+  dictation: Dictation;
+  facts: string[];
+  edge?: keyof Colors;
+}
+
+/** A list card's title and facts. The last line is the list's own. */
+export function DictationCard({ dictation, facts, edge, children }: DictationCardProps): ReactNode {
+  const photos = dictation.attachments.length;
+  return (
+    <Card edge={edge}>
+      <Line>
+        <Txt fill kind="title" numberOfLines={2}>
+          {titleOf(dictation)}
+        </Txt>
+        {dictation.priority && <Chip label="Priority" tone="caution" icon="flag" />}
+      </Line>
+      <Txt kind="detail" color="muted">
+        {facts.concat(photos > 0 ? counted(photos, "photo") : []).join(" · ")}
+      </Txt>
+      <BarcodeLine barcode={dictation.barcode} />
+      {children}
+    </Card>
+  );
+}
+
+export function BarcodeLine({ barcode }: Pick<Dictation, "barcode">): ReactNode {
+  if (!barcode) return null;
+  return (
+    <Line>
+      <Icon name="barcode" color="muted" size={16} />
+      <Txt fill kind="detail" color="muted" numberOfLines={3}>
+        {barcode}
+      </Txt>
+    </Line>
+  );
+}
+
+export function Age({ since }: { since: string }): ReactNode {
+  const now = useNow();
+  const isFresh = now.getTime() - Date.parse(since) < MINUTE_MS;
+  return (
+    <Txt kind="caption" color="muted" style={styles.age}>
+      {isFresh ? "Just now" : formatDistanceStrict(since, now, { addSuffix: true })}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({ age: { marginLeft: "auto" } });

@@ -1,0 +1,6 @@
+export interface Question {
+  title: string;
+  message: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+}

@@ -1,0 +1,69 @@
+import { useEffect, type ReactNode } from "react";
+import { ensureMemoDraft, sendDraft } from "../../state/drafts";
+import { useAccount, useListIds } from "../../state/hooks";
+import { reportProblem } from "../../state/problems";
+import {
+  RecorderContext,
+  useMicrophoneDenied,
+  useOpenRecorder,
+  useRecorder,
+} from "../../state/useRecorder";
+import { useTask } from "../../state/useTask";
+import { MicrophoneDenied } from "../Denied";
+import { DeleteKey, HistoryKeys } from "./EditKeys";
+import { Key, KeyCard, KeyRow, useIsEmpty } from "./Key";
+import { Overview } from "./Overview";
+import { Readout, RecorderNotice } from "./Readout";
+import { MainKeys } from "./TransportKeys";
+
+/** A small recorder on the one memo that has not been sent yet. */
+export function MemoRecorder(): ReactNode {
+  const { library } = useAccount();
+  const [id] = useListIds("memoDrafts");
+  useEffect(() => {
+    if (!id) ensureMemoDraft(library).catch(reportProblem);
+  }, [library, id]);
+  return id ? <OpenMemo key={id} id={id} /> : null;
+}
+
+function OpenMemo({ id }: { id: string }): ReactNode {
+  const recorder = useOpenRecorder(id);
+  const denied = useMicrophoneDenied();
+  if (denied) return <MicrophoneDenied />;
+  return (
+    recorder && (
+      <RecorderContext value={recorder}>
+        <KeyCard>
+          <RecorderNotice kind="memo" />
+          <Readout />
+          <KeyRow>
+            <Overview shown={Infinity} />
+          </KeyRow>
+          <KeyRow>
+            <DeleteKey />
+            <HistoryKeys />
+            <SendKey id={id} />
+          </KeyRow>
+          <MainKeys />
+        </KeyCard>
+      </RecorderContext>
+    )
+  );
+}
+
+function SendKey({ id }: { id: string }): ReactNode {
+  const account = useAccount();
+  const recorder = useRecorder();
+  const [, run] = useTask();
+  const send = (): Promise<void> =>
+    recorder.send({ type: "leave" }).then(() => sendDraft(account, id, []));
+  return (
+    <Key
+      label="Send memo"
+      icon="send"
+      ink="accent"
+      disabled={useIsEmpty()}
+      onPress={() => run(send)}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactNode } from "react";
+import { Button } from "../components/Button";
+import { Note } from "../components/Note";
+import { Welcome } from "../components/Welcome";
+
+export default function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Welcome title="Something went wrong" text="Your dictations are safe on this device.">
+      <Note tone="error" text={error.message} />
+      <Button label="Try again" onPress={retry} />
+    </Welcome>
+  );
+}

@@ -1,0 +1,48 @@
+import { supportsSelfCorrection } from "@dictation/protocol";
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "../components/Button";
+import { Card, Empty } from "../components/Layout";
+import { MemoRecorder } from "../components/recorder/MemoRecorder";
+import { SentList } from "../components/SentList";
+import { Txt } from "../components/Txt";
+import { useLinked } from "../state/hooks";
+
+export default function Memos(): ReactNode {
+  const { serverVersion } = useLinked().pairing.profile;
+  // Native tabs all stay mounted, and a hidden tab must not hold the microphone.
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <SentList
+        list="memos"
+        empty={
+          <Empty
+            title="No memos yet."
+            hint="Speak for up to 2 minutes, and the text comes back to you."
+          />
+        }
+      />
+      <SafeAreaView edges={["bottom"]}>
+        <View style={styles.recorder}>
+          {supportsSelfCorrection(serverVersion) ? (
+            isFocused && <MemoRecorder />
+          ) : (
+            <Card edge="caution">
+              <Txt kind="title">Needs a newer office server</Txt>
+              <Txt kind="detail" color="muted">
+                Your office runs version {serverVersion}. Ask it about an update.
+              </Txt>
+              <Button label="Record" icon="microphone" disabled />
+            </Card>
+          )}
+        </View>
+      </SafeAreaView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ recorder: { padding: theme.space.sm } }));

@@ -1,0 +1,91 @@
+import type { Dictation } from "@dictation/protocol";
+import { Stack, router, useFocusEffect } from "expo-router";
+import { useCallback, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { MicrophoneDenied } from "../components/Denied";
+import { HeaderAction } from "../components/Header";
+import { LeaveTo } from "../components/LeaveTo";
+import { DraftBar } from "../components/recorder/DraftBar";
+import { CutKeys, HistoryKeys, ModeKeys, TrialKeys } from "../components/recorder/EditKeys";
+import { KeyCard, KeyRow } from "../components/recorder/Key";
+import { Readout, RecorderNotice } from "../components/recorder/Readout";
+import { MainKeys, StepKeys } from "../components/recorder/TransportKeys";
+import { WaveCard } from "../components/recorder/WaveCard";
+import { useRouteDictation } from "../state/hooks";
+import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../state/useRecorder";
+import { titleOf } from "../ui/format";
+
+export default function Recorder(): ReactNode {
+  const draft = useRouteDictation();
+  return draft?.state === "draft" ? (
+    <DraftRecorder key={draft.id} draft={draft} />
+  ) : (
+    <LeaveTo tab="/" />
+  );
+}
+
+function DraftRecorder({ draft }: { draft: Dictation }): ReactNode {
+  const recorder = useOpenRecorder(draft.id);
+  const denied = useMicrophoneDenied();
+  // The screen stays mounted under Details and Send, where the microphone must not run on.
+  useFocusEffect(useCallback(() => () => void recorder?.send({ type: "leave" }), [recorder]));
+
+  async function openSummary(): Promise<void> {
+    await recorder?.send({ type: "leave" });
+    router.navigate(`/draft/${draft.id}/send`);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <Stack.Screen
+        options={{
+          title: titleOf(draft),
+          headerRight: () => <HeaderAction label="Send" onPress={openSummary} />,
+        }}
+      />
+      <DraftBar draft={draft} />
+      {recorder && (
+        <RecorderContext value={recorder}>
+          <Readout />
+          <View style={styles.wave}>
+            <WaveCard />
+            <View style={styles.notice}>
+              <RecorderNotice kind={draft.kind} />
+            </View>
+          </View>
+          {denied ? (
+            <MicrophoneDenied />
+          ) : (
+            <KeyCard>
+              <TrialKeys />
+              <CutKeys />
+              <KeyRow>
+                <ModeKeys />
+                <HistoryKeys />
+              </KeyRow>
+              <StepKeys />
+              <MainKeys />
+            </KeyCard>
+          )}
+        </RecorderContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  screen: {
+    flex: 1,
+    gap: theme.space.xs,
+    paddingHorizontal: theme.space.sm,
+    paddingBottom: theme.space.sm + runtime.insets.bottom,
+  },
+  wave: { flex: 1, marginBottom: theme.space.xs },
+  notice: {
+    position: "absolute",
+    top: theme.space.xs,
+    left: theme.space.xs,
+    right: theme.space.xs,
+  },
+}));

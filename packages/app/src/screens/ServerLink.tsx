@@ -1,0 +1,80 @@
+import { serverAddressSchema } from "@dictation/protocol";
+import { useValue } from "@legendapp/state/react";
+import { useState, type ReactNode } from "react";
+import { Button } from "../components/Button";
+import { Field } from "../components/Field";
+import { Note } from "../components/Note";
+import { Scanner } from "../components/Scanner";
+import { Txt } from "../components/Txt";
+import { Welcome } from "../components/Welcome";
+import { host } from "../services/host";
+import { chooseOffice, link, linkProblem$ } from "../state/link";
+import { useTask } from "../state/useTask";
+import { officeName } from "../ui/format";
+
+export default function ServerLink(): ReactNode {
+  const [typed, setTyped] = useState(() => link.get().office?.serverUrl ?? host.suggestedAddress);
+  const [scanning, setScanning] = useState(false);
+  const [scanned, setScanned] = useState<string | null>(null);
+  const problem = useValue(linkProblem$);
+  const [busy, run] = useTask();
+
+  function addressIn(text: string): string | undefined {
+    const { data, error } = serverAddressSchema.safeParse(text);
+    linkProblem$.set(error?.issues[0]?.message ?? null);
+    return data;
+  }
+
+  function submit(): void {
+    const address = addressIn(typed);
+    if (address) run(() => chooseOffice(address));
+  }
+
+  function offerScanned(code: string): void {
+    setScanning(false);
+    const address = addressIn(code);
+    setScanned(address ?? null);
+    if (address) setTyped(address);
+  }
+
+  return (
+    <Welcome
+      title="Link to your office"
+      text="Your dictations go to your office's own server, and nowhere else."
+    >
+      <Field
+        label="Server address"
+        placeholder="office.example.com"
+        value={typed}
+        error={problem}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        inputMode="url"
+        enterKeyHint="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {scanned === typed && (
+        <Note
+          tone="notice"
+          text={`This code links to ${officeName(scanned)}. Go on only if that is your office.`}
+        />
+      )}
+      <Button label="Continue" disabled={busy} onPress={submit} />
+      <Button
+        look="soft"
+        icon="qrcode-scan"
+        label="Scan QR code"
+        disabled={busy}
+        onPress={() => setScanning(true)}
+      />
+      {scanning && (
+        <Scanner types={["qr"]} onRead={offerScanned} onClose={() => setScanning(false)}>
+          <Txt centered color="muted">
+            Point the camera at your office's QR code.
+          </Txt>
+        </Scanner>
+      )}
+    </Welcome>
+  );
+}

@@ -1,0 +1,117 @@
+import Constants from "expo-constants";
+import { useValue } from "@legendapp/state/react";
+import { useState, type ReactNode } from "react";
+import { confirm } from "../components/Confirm";
+import { ActionRow, FactRow, Group, SwitchRow } from "../components/Group";
+import { Labelled } from "../components/Layout";
+import { Page } from "../components/Page";
+import { MODES } from "../components/recorder/wording";
+import { Segments } from "../components/Segments";
+import { useLinked } from "../state/hooks";
+import { refreshPairing, signOut, unlink } from "../state/link";
+import { reportProblem } from "../state/problems";
+import { settings, type Settings as Values } from "../state/settings";
+import { useTask } from "../state/useTask";
+import { counted, dateAndTime, officeName } from "../ui/format";
+
+const QUALITIES = [
+  { value: "standard", label: "Standard" },
+  { value: "high", label: "High" },
+] as const;
+
+function change(changes: Partial<Values>): void {
+  settings.change(changes).catch(reportProblem);
+}
+
+export default function Settings(): ReactNode {
+  const {
+    account,
+    serverUrl,
+    pairing: { profile },
+  } = useLinked();
+  const values = useValue(settings.get);
+  const [syncedAt, setSyncedAt] = useState<string>();
+  const [syncing, runSync] = useTask();
+  const [, runLeave] = useTask();
+
+  async function sync(): Promise<void> {
+    account.outbox.syncNow();
+    await Promise.all([refreshPairing(account), account.status.refresh()]);
+    setSyncedAt(new Date().toISOString());
+  }
+
+  async function askToLeave(action: string, leave: () => Promise<void>): Promise<void> {
+    const unsent = account.library.all().filter((it) => !it.serverId && it.durationMs > 0).length;
+    const message = unsent
+      ? `You have ${counted(unsent, "unsent dictation")}. Unsent work stays on this device until you return to this office with this account.`
+      : "You have no unsent dictations.";
+    if (await confirm({ title: `${action}?`, message, action })) await leave();
+  }
+
+  return (
+    <Page>
+      <Group>
+        <SwitchRow
+          icon="gesture-tap-hold"
+          label="Push-to-talk"
+          value={values.pushToTalk}
+          onChange={(pushToTalk) => change({ pushToTalk })}
+        />
+      </Group>
+      <Labelled label="Default mode">
+        <Segments
+          label="Default mode"
+          options={Object.values(MODES)}
+          value={values.defaultMode}
+          onChange={(defaultMode) => change({ defaultMode })}
+        />
+      </Labelled>
+      <Labelled label="Audio quality" hint="For new recordings. High sends twice as much data.">
+        <Segments
+          label="Audio quality"
+          options={QUALITIES}
+          value={values.quality}
+          onChange={(quality) => change({ quality })}
+        />
+      </Labelled>
+      <Labelled label="Sending" hint={syncedAt && `Synced ${dateAndTime(syncedAt)}`}>
+        <Group>
+          <SwitchRow
+            icon="wifi"
+            label="Wi-Fi only"
+            value={values.wifiOnly}
+            onChange={(wifiOnly) => change({ wifiOnly })}
+          />
+          <ActionRow
+            icon="sync"
+            label="Sync now"
+            disabled={syncing}
+            onPress={() => runSync(sync)}
+          />
+        </Group>
+      </Labelled>
+      <Labelled label="Office">
+        <Group>
+          <FactRow label="Signed in as" value={profile.displayName} />
+          <FactRow label="Server" value={officeName(serverUrl)} />
+          <FactRow label="Server version" value={profile.serverVersion} />
+          <FactRow label="App version" value={Constants.expoConfig?.version ?? ""} />
+        </Group>
+      </Labelled>
+      <Group>
+        <ActionRow
+          icon="link-off"
+          color="error"
+          label="Unlink server"
+          onPress={() => runLeave(() => askToLeave("Unlink", unlink))}
+        />
+        <ActionRow
+          icon="logout"
+          color="error"
+          label="Sign out"
+          onPress={() => runLeave(() => askToLeave("Sign out", signOut))}
+        />
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+/** The browser's disk. Only a worker may append to a file in place, so that a kill loses nothing. */
+import { expose, transfer } from "comlink";
+
+interface SyncHandle {
+  getSize(): number;
+  read(target: Uint8Array, options: { at: number }): number;
+  write(bytes: Uint8Array, options: { at: number }): number;
+  close(): void;
+}
+type FileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncHandle> };
+
+async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+/** A file can be open only once at a time, so calls for one path take turns. */
+function inParent<T>(
+  path: string,
+  create: boolean,
+  job: (parent: FileSystemDirectoryHandle, name: string) => Promise<T>,
+): Promise<T> {
+  const names = path.split("/");
+  const name = names.pop()!;
+  return navigator.locks.request(`file:${path}`, async () =>
+    job(await folderAt(names, create), name),
+  );
+}
+
+function withOpenFile<T>(path: string, create: boolean, job: (file: SyncHandle) => T): Promise<T> {
+  return inParent(path, create, async (parent, name) => {
+    const handle = (await parent.getFileHandle(name, { create })) as FileHandle;
+    const file = await handle.createSyncAccessHandle();
+    try {
+      return job(file);
+    } finally {
+      file.close();
+    }
+  });
+}
+
+function ifMissing<T>(result: T): (error: Error) => T {
+  return (error) => {
+    if (error.name === "NotFoundError") return result;
+    throw error;
+  };
+}
+
+const opfs = {
+  file: (path: string): Promise<File> =>
+    inParent(path, false, async (parent, name) => (await parent.getFileHandle(name)).getFile()),
+
+  size: (path: string): Promise<number> => opfs.file(path).then((file) => file.size, ifMissing(0)),
+
+  read: (path: string, at: number, length: number): Promise<Uint8Array> =>
+    withOpenFile(path, false, (file) => {
+      const bytes = new Uint8Array(length);
+      return transfer(bytes.subarray(0, file.read(bytes, { at })), [bytes.buffer]);
+    }),
+
+  append: (path: string, bytes: Uint8Array): Promise<void> =>
+    withOpenFile(path, true, (file) => {
+      if (file.write(bytes, { at: file.getSize() }) !== bytes.length)
+        throw new Error("Storage is full.");
+    }),
+
+  list: (path: string): Promise<string[]> =>
+    folderAt(path.split("/")).then((folder) => Array.fromAsync(folder.keys()), ifMissing([])),
+
+  remove: (path: string): Promise<void> =>
+    inParent(path, false, (parent, name) => parent.removeEntry(name, { recursive: true })).catch(
+      ifMissing(undefined),
+    ),
+};
+
+export type Opfs = typeof opfs;
+expose(opfs);

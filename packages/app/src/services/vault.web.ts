@@ -1,0 +1,8 @@
+import type { Vault } from "@dictation/delivery";
+import { del, get, set } from "idb-keyval";
+
+export const vault: Vault = {
+  read: async (key) => (await get<string>(key)) ?? null,
+  write: (key, secret) => set(key, secret),
+  remove: (key) => del(key),
+};

@@ -1,0 +1,40 @@
+/** The network and the foreground, as observables. */
+import type { Conditions, Connection } from "@dictation/delivery";
+import { observable } from "@legendapp/state";
+import {
+  NetworkStateType,
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+} from "expo-network";
+import { AppState } from "react-native";
+import { reportProblem } from "./problems";
+import { settings } from "./settings";
+
+const connection$ = observable<Connection>("offline");
+export const foreground$ = observable(true);
+
+export function currentConditions(): Conditions {
+  return {
+    connection: connection$.get(),
+    foreground: foreground$.get(),
+    wifiOnly: settings.get().wifiOnly,
+  };
+}
+
+export function watchConditions(): void {
+  const recheck = (): void => void getNetworkStateAsync().then(noteNetwork, reportProblem);
+  addNetworkStateListener(noteNetwork);
+  AppState.addEventListener("change", (state) => {
+    // iOS is "inactive" under a banner or Control Center, where the microphone runs on.
+    foreground$.set(state !== "background");
+    if (state === "active") recheck();
+  });
+  recheck();
+}
+
+/** `isInternetReachable` is no guide: it is false on an office network that is closed to the internet. */
+function noteNetwork({ type }: NetworkState): void {
+  if (type === NetworkStateType.NONE) connection$.set("offline");
+  else connection$.set(type === NetworkStateType.CELLULAR ? "cellular" : "other");
+}

@@ -1,0 +1,32 @@
+import { parseJson, turnsByKey } from "@dictation/protocol";
+import { observable, type Observable } from "@legendapp/state";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+
+const inTurn = turnsByKey();
+
+/** A small value under one key. A change shows only once it is saved. */
+export interface Stored<T> {
+  /** Tracked, when called in `useValue` or `observe`. */
+  get(): T;
+  load(): Promise<void>;
+  change(changes: Partial<T>): Promise<void>;
+}
+
+export function stored<T extends object>(key: string, schema: z.ZodType<T>, initial: T): Stored<T> {
+  const versioned = z.object({ version: z.literal(1), value: schema });
+  const value$: Observable<unknown> = observable<unknown>(initial);
+  const get = (): T => value$.get() as T;
+  return {
+    get,
+    async load() {
+      value$.set(parseJson((await AsyncStorage.getItem(key)) ?? "", versioned)?.value ?? initial);
+    },
+    change: (changes) =>
+      inTurn(key, async () => {
+        const value = { ...get(), ...changes };
+        await AsyncStorage.setItem(key, JSON.stringify({ version: 1, value }));
+        value$.set(value);
+      }),
+  };
+}

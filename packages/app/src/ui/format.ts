@@ -1,0 +1,35 @@
+import type { Dictation, Recipient } from "@dictation/protocol";
+import { format } from "date-fns/format";
+
+/** `m:ss`. Minutes run on to 60, as on a dictaphone's counter. */
+export function minutesAndSeconds(seconds: number): string {
+  const whole = Math.round(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
+}
+
+/** `m:ss.t` */
+export function counterTime(samples: number, sampleRate: number): string {
+  const tenths = Math.floor((samples * 10) / sampleRate);
+  return `${minutesAndSeconds(Math.floor(tenths / 10))}.${tenths % 10}`;
+}
+
+export function dateAndTime(timestamp: string): string {
+  return format(timestamp, "d MMM yyyy, HH:mm");
+}
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+export function officeName(serverUrl: string): string {
+  return serverUrl.replace("https://", "");
+}
+
+export function recipientName(recipients: Recipient[], recipientId: string | null): string {
+  if (!recipientId) return "No recipient";
+  return recipients.find(({ id }) => id === recipientId)?.name ?? "Former recipient";
+}
+
+export function titleOf({ title, templateName }: Dictation): string {
+  return title.trim() || templateName;
+}
