@@ -13,6 +13,7 @@ import {
   trustStore,
 } from "./fakes";
 import { ExpoAudio } from "./fakes/audio";
+import { ExpoCrypto } from "./fakes/crypto";
 import { DictationNative } from "./fakes/dictationNative";
 import { FileSystem } from "./fakes/fileSystem";
 import { ExpoSecureStore } from "./fakes/secureStore";
@@ -21,6 +22,7 @@ import { ExpoSharing } from "./fakes/sharing";
 const fakes: Record<string, object> = {
   DictationNative,
   ExpoAudio,
+  ExpoCrypto,
   ExpoSecureStore,
   ExpoSharing,
   FileSystem,

@@ -63,7 +63,8 @@ test("goes on after an underrun", async () => {
 
 test("plays a window that is added just after the sound ran out, before that is known", async () => {
   await play(1);
-  while (loudspeaker.heard().length < RATE) jest.advanceTimersByTime(1);
+  for (let ms = 0; ms < 2000 && loudspeaker.heard().length < RATE; ms++)
+    jest.advanceTimersByTime(1);
   await queue.add(signal(RATE, RATE));
   expect(listener.onDrained).not.toHaveBeenCalled();
   await pass(2000);
