@@ -1,5 +1,5 @@
 import { useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { preparePlayback } from "../services/audioSession";
@@ -23,7 +23,12 @@ function Player({ uri, seconds }: { uri: string; seconds: number }): ReactNode {
   const player = useAudioPlayer({ uri }, { keepAudioSessionActive: true });
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
 
-  // Also on the way back to the foreground, where the player would resume by itself.
+  // The player resumes by itself after a call or the background, perhaps aloud. Only a tap may start it.
+  const isWanted = useRef(false);
+  useEffect(() => {
+    if (playing && !isWanted.current) player.pause();
+    if (playing) return () => void (isWanted.current &&= player.isBuffering);
+  }, [player, playing]);
   useEffect(() => foreground$.onChange(() => player.pause()), [player]);
 
   const seekTo = (second: number): Promise<void> => player.seekTo(Math.max(0, second), 0, 0);
@@ -31,6 +36,7 @@ function Player({ uri, seconds }: { uri: string; seconds: number }): ReactNode {
   async function play(): Promise<void> {
     await preparePlayback();
     if (duration > 0 && currentTime >= duration - 0.1) await seekTo(0);
+    isWanted.current = true;
     player.play();
   }
 

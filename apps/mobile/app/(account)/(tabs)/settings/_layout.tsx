@@ -1,3 +1,3 @@
-import { tabStack } from "@dictation/app/components/TabStack";
+import { tabStack } from "@dictation/app/components/TabLayouts";
 
 export default tabStack("Settings");

@@ -1,11 +1,11 @@
-import { Icon } from "@dictation/app/components/Icon";
-import { useTabs } from "@dictation/app/state/useTabs";
+import { Icon } from "./Icon";
+import { useTabs } from "../state/useTabs";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
 /** In a browser, the native tabs are a pill without icons that covers the title. */
-export default function TabsLayout(): ReactNode {
+export function TabBar(): ReactNode {
   const { colors, type } = useUnistyles().theme;
   return (
     <Tabs
@@ -24,7 +24,6 @@ export default function TabsLayout(): ReactNode {
           options={{
             title,
             tabBarBadge: badge || undefined,
-            tabBarAccessibilityLabel: badge ? `${title}, ${badge} undelivered` : title,
             tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? "accent" : "muted"} />,
           }}
         />

@@ -1,0 +1,63 @@
+/** What the fake microphone hears and the fake camera sees, and how to read the audio back. */
+import { bytesOf, wavHeader } from "@dictation/audio";
+import { encode } from "uqr";
+
+const TAPE_RATE = 48_000;
+const TAPE_SECONDS = 25;
+const START_HERTZ = 300;
+const HERTZ_PER_SECOND = 150;
+export const DECODE_RATE = 16_000;
+
+/** A rising tone. It starts again with each take, and its pitch says how far into a take a sample was. */
+export function tapeWav(): Buffer {
+  const samples = new Int16Array(TAPE_RATE * TAPE_SECONDS).map((_, i) => {
+    const t = i / TAPE_RATE;
+    return 12_000 * Math.sin(2 * Math.PI * (START_HERTZ + (HERTZ_PER_SECOND * t) / 2) * t);
+  });
+  return Buffer.concat([wavHeader(TAPE_RATE, samples.length), bytesOf(samples)]);
+}
+
+/** The stretches of tape that the audio is made of, as `[from, to]` in seconds of their takes. */
+export function piecesIn(samples: number[]): number[][] {
+  const step = 0.05;
+  const size = step * DECODE_RATE;
+  const pieces: [number, number][] = [];
+  for (let start = 0; start + size <= samples.length; start += size) {
+    const rises = [];
+    for (let i = start + 1; i < start + size; i++) {
+      const [before, after] = [samples[i - 1]!, samples[i]!];
+      if (before < 0 && after >= 0) rises.push(i - after / (after - before));
+    }
+    const hertz = ((rises.length - 1) * DECODE_RATE) / (rises.at(-1)! - rises[0]!);
+    const time = (hertz - START_HERTZ) / HERTZ_PER_SECOND;
+    pieces.push([time - step / 2, time + step / 2]);
+  }
+  // A window that holds a join has no pitch of its own, and so belongs to no run.
+  return runsOf(
+    runsOf(pieces, 0.04).filter(([from, to]) => to - from > 2.5 * step),
+    0.3,
+  );
+}
+
+function runsOf(pieces: [number, number][], slack: number): [number, number][] {
+  const runs: [number, number][] = [];
+  for (const [from, to] of pieces) {
+    const last = runs.at(-1);
+    if (last && Math.abs(from - last[1]) < slack) last[1] = to;
+    else runs.push([from, to]);
+  }
+  return runs;
+}
+
+/** One grey frame of a QR code, in the format that Chromium's fake camera plays. */
+export function qrVideo(text: string): Buffer {
+  const [width, height, dot] = [640, 480, 8];
+  const { data, size } = encode(text, { border: 4 });
+  const cell = (position: number, extent: number): number =>
+    Math.floor((position - extent / 2) / dot + size / 2);
+  const luma = new Uint8Array(width * height).map((_, i) =>
+    data[cell(Math.floor(i / width), height)]?.[cell(i % width, width)] ? 16 : 235,
+  );
+  const header = `YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  return Buffer.concat([Buffer.from(header), luma, Buffer.alloc((width * height) / 2, 128)]);
+}

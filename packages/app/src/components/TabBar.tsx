@@ -1,0 +1,30 @@
+import { Glyphs } from "./Icon";
+import { useTabs } from "../state/useTabs";
+import { NativeTabs } from "expo-router/native-tabs";
+import type { ReactNode } from "react";
+import { useUnistyles } from "react-native-unistyles";
+
+const { Trigger } = NativeTabs;
+
+export function TabBar(): ReactNode {
+  const { colors } = useUnistyles().theme;
+  return (
+    <NativeTabs
+      tintColor={colors.accent}
+      backgroundColor={colors.bar}
+      indicatorColor={colors.accentWash}
+      badgeBackgroundColor={colors.caution}
+      badgeTextColor={colors.onAccent}
+      labelVisibilityMode="labeled"
+      disableTransparentOnScrollEdge
+    >
+      {useTabs().map(({ name, title, icon, badge }) => (
+        <Trigger key={name} name={name}>
+          <Trigger.Icon src={<Trigger.VectorIcon family={Glyphs} name={icon} />} />
+          <Trigger.Label>{title}</Trigger.Label>
+          {badge ? <Trigger.Badge>{String(badge)}</Trigger.Badge> : null}
+        </Trigger>
+      ))}
+    </NativeTabs>
+  );
+}
