@@ -22,7 +22,9 @@ export class Playback {
   private queueStart: number;
   private queuedTo: number;
   private windowSeconds = FIRST_WINDOW_SECONDS;
+  private isFeeding = false;
   private interrupted = false;
+  private failure: { error: unknown } | null = null;
 
   constructor(
     private readonly speaker: Speaker,
@@ -44,26 +46,25 @@ export class Playback {
 
   /** Keeps the speaker fed. False once there is nothing more to hear. */
   async advance(): Promise<boolean> {
+    if (this.failure) throw this.failure.error;
     if (this.interrupted || (!this.queue && this.queuedTo >= this.end)) return false;
     const { sampleRate } = this.place;
-    if (this.queuedTo >= Math.min(this.end, this.heard + QUEUED_AHEAD_SECONDS * sampleRate))
-      return true;
+    const wanted = Math.min(this.end, this.heard + QUEUED_AHEAD_SECONDS * sampleRate);
+    if (this.isFeeding || this.queuedTo >= wanted) return true;
 
-    const queue = (this.queue ??= await this.speaker.open(sampleRate, {
+    this.queue ??= await this.speaker.open(sampleRate, {
       // Before the end this is an underrun, and the next call goes on with a new queue.
       onDrained: () => this.closeQueueAt(this.queuedTo),
       onInterrupted: () => {
         this.interrupted = true;
         this.stop();
       },
-    }));
-    const window = new Int16Array(
-      Math.min(this.windowSeconds * sampleRate, this.end - this.queuedTo),
-    );
-    await render(this.place, this.list, this.queuedTo, window);
-    if (this.queue === queue) await queue.add(window);
-    if (this.queue === queue) this.queuedTo += window.length;
-    this.windowSeconds = Math.min(LONGEST_WINDOW_SECONDS, this.windowSeconds * 2);
+    });
+    // Not awaited, so that no tap has to wait for a window that is still being rendered.
+    this.isFeeding = true;
+    void this.feed(this.queue)
+      .catch((error: unknown) => (this.failure = { error }))
+      .finally(() => (this.isFeeding = false));
     return true;
   }
 
@@ -73,6 +74,16 @@ export class Playback {
 
   private get heard(): number {
     return Math.min(this.queuedTo, this.queueStart + Math.round(this.queue?.played() ?? 0));
+  }
+
+  private async feed(queue: SpeakerQueue): Promise<void> {
+    const window = new Int16Array(
+      Math.min(this.windowSeconds * this.place.sampleRate, this.end - this.queuedTo),
+    );
+    await render(this.place, this.list, this.queuedTo, window);
+    if (this.queue === queue) await queue.add(window);
+    if (this.queue === queue) this.queuedTo += window.length;
+    this.windowSeconds = Math.min(LONGEST_WINDOW_SECONDS, this.windowSeconds * 2);
   }
 
   private closeQueueAt(position: number): void {

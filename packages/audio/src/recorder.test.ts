@@ -199,6 +199,15 @@ describe("playback", () => {
     expect(it.view).toMatchObject({ phase: "playing", cursor: 3.5 * RATE });
   });
 
+  test("Record does not wait for a window that is still on its way", async () => {
+    const it = await dictaphone({ seconds: 10 });
+    it.speaker.addDelayMs = 5000;
+    void it.recorder.send({ type: "play" });
+    void it.recorder.send({ type: "record" });
+    await wait(0.2);
+    expect([it.view.phase, it.speaker.queues]).toEqual(["recording", 0]);
+  });
+
   test("an interruption stops it for good", async () => {
     const it = await dictaphone({ seconds: 10 });
     await it.seek(0);
@@ -215,6 +224,7 @@ describe("playback", () => {
     it.disk.files.set("draft/takes/0.wav", it.disk.bytesOf("draft/takes/0.wav").slice(0, 1000));
     await it.seek(0);
     await it.tap("play");
+    await wait(0.1);
     expect(it.view).toMatchObject({ phase: "idle", notice: "playbackFailed" });
     expect(it.speaker.queues).toBe(0);
   });

@@ -9,9 +9,17 @@ interface SyncHandle {
 }
 type FileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncHandle> };
 
+/** Each step down a path is a call to another process, so folders that were found are kept. */
+const folders = new Map<string, FileSystemDirectoryHandle>();
+
 async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  const name = names.at(-1);
+  if (name === undefined) return navigator.storage.getDirectory();
+  const key = `${names.join("/")}/`;
+  const folder =
+    folders.get(key) ??
+    (await (await folderAt(names.slice(0, -1), create)).getDirectoryHandle(name, { create }));
+  folders.set(key, folder);
   return folder;
 }
 
@@ -69,9 +77,11 @@ const opfs = {
     folderAt(path.split("/")).then((folder) => Array.fromAsync(folder.keys()), ifMissing([])),
 
   remove: (path: string): Promise<void> =>
-    inParent(path, false, (parent, name) => parent.removeEntry(name, { recursive: true })).catch(
-      ifMissing(undefined),
-    ),
+    inParent(path, false, (parent, name) => parent.removeEntry(name, { recursive: true }))
+      .catch(ifMissing(undefined))
+      .finally(() => {
+        for (const key of folders.keys()) if (key.startsWith(`${path}/`)) folders.delete(key);
+      }),
 };
 
 export type Opfs = typeof opfs;
