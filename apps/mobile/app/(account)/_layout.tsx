@@ -12,7 +12,7 @@ export default function AccountLayout(): ReactNode {
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Back" }} />
         <Stack.Screen
           name="templates"
-          options={{ title: "Choose a template", presentation: "modal", headerLeft: closeButton }}
+          options={{ title: "Templates", presentation: "modal", headerLeft: closeButton }}
         />
         {/* A swipe across the waveform scrubs; only one from the edge goes back. */}
         <Stack.Screen

@@ -23,22 +23,22 @@ export function DictationCard({ dictation, facts, edge, children }: DictationCar
   const photos = dictation.attachments.length;
   return (
     <Card edge={edge}>
-      <Line>
-        <Txt fill kind="title" numberOfLines={2}>
-          {titleOf(dictation)}
-        </Txt>
-        {dictation.priority && <Chip label="Priority" tone="caution" icon="flag" />}
-      </Line>
-      <Txt kind="detail" color="muted">
-        {facts.concat(photos > 0 ? counted(photos, "photo") : []).join(" · ")}
+      <Txt kind="title" numberOfLines={3}>
+        {titleOf(dictation)}
       </Txt>
+      <Line wrap>
+        {dictation.priority && <Chip label="Priority" tone="caution" icon="flag" />}
+        <Txt kind="detail" color="muted">
+          {facts.concat(photos > 0 ? counted(photos, "photo") : []).join(" · ")}
+        </Txt>
+      </Line>
       <BarcodeLine barcode={dictation.barcode} />
       {children}
     </Card>
   );
 }
 
-export function BarcodeLine({ barcode }: Pick<Dictation, "barcode">): ReactNode {
+function BarcodeLine({ barcode }: Pick<Dictation, "barcode">): ReactNode {
   if (!barcode) return null;
   return (
     <Line>

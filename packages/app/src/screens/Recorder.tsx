@@ -7,8 +7,8 @@ import { MicrophoneDenied } from "../components/Denied";
 import { HeaderAction } from "../components/Header";
 import { LeaveTo } from "../components/LeaveTo";
 import { DraftBar } from "../components/recorder/DraftBar";
-import { CutKeys, HistoryKeys, ModeKeys, TrialKeys } from "../components/recorder/EditKeys";
-import { KeyCard, KeyRow } from "../components/recorder/Key";
+import { CutKeys, ModeKeys, TrialKeys } from "../components/recorder/EditKeys";
+import { KeyCard } from "../components/recorder/Key";
 import { Readout, RecorderNotice } from "../components/recorder/Readout";
 import { MainKeys, StepKeys } from "../components/recorder/TransportKeys";
 import { WaveCard } from "../components/recorder/WaveCard";
@@ -60,10 +60,7 @@ function DraftRecorder({ draft }: { draft: Dictation }): ReactNode {
             <KeyCard>
               <TrialKeys />
               <CutKeys />
-              <KeyRow>
-                <ModeKeys />
-                <HistoryKeys />
-              </KeyRow>
+              <ModeKeys />
               <StepKeys />
               <MainKeys />
             </KeyCard>

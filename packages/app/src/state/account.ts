@@ -89,8 +89,7 @@ export async function openAccount({
 
   async function close(): Promise<void> {
     stopObserving();
-    await started;
-    await Promise.all([outbox.stop(), status.stop()]);
+    await Promise.all([outbox.stop(), started.then(() => status.stop())]);
   }
 
   return { api, library, outbox, status, activity$, close };

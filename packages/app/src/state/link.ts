@@ -41,6 +41,8 @@ export const link = stored<Link>("link", linkSchema, {
 });
 
 const account$ = observable<object | null>(null);
+/** An encoder cannot be stopped, so closing can outlast the sign-out. The next account waits for it. */
+let lastAccountClosed = Promise.resolve();
 /** Why the user is on Server Link or Sign-in again. */
 export const linkProblem$ = observable<string | null>(null);
 
@@ -53,6 +55,7 @@ export function currentAccount(): Account | null {
 export async function resumeLink(): Promise<void> {
   const { office, pairing } = link.get();
   if (!office || !pairing) return;
+  await lastAccountClosed;
   const account = await openAccount({
     serverUrl: office.serverUrl,
     authorCode: pairing.profile.authorCode,
@@ -123,10 +126,13 @@ async function pair(office: OfficeAddress): Promise<void> {
 
 async function leave(changes: Partial<Link>): Promise<void> {
   const account = currentAccount();
-  await account?.close();
   await link.change({ ...changes, pairing: null, linkedAt: null });
   account$.set(null);
-  await disk.remove(SCRATCH_FOLDER);
+  if (!account) return;
+  lastAccountClosed = account
+    .close()
+    .then(() => disk.remove(SCRATCH_FOLDER))
+    .catch(reportProblem);
 }
 
 async function leaveRefused(account: Account): Promise<void> {

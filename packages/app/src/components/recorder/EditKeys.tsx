@@ -91,7 +91,7 @@ export function DeleteKey(): ReactNode {
   );
 }
 
-export function HistoryKeys(): ReactNode {
+function HistoryKeys(): ReactNode {
   // Undo during a take ends it and takes it back: the quickest way to say a sentence again.
   const canUndo = useRecorderView((view) => view.canUndo || view.phase === "recording");
   const canRedo = useRecorderView((view) => view.canRedo && !view.take);
@@ -107,14 +107,17 @@ export function ModeKeys(): ReactNode {
   const recorder = useRecorder();
   const mode = useRecorderView((view) => view.mode);
   return (
-    <View style={styles.modes}>
-      <Segments
-        label="Mode"
-        options={Object.values(MODES)}
-        value={mode}
-        onChange={(chosen) => void recorder.send({ type: "mode", mode: chosen })}
-      />
-    </View>
+    <KeyRow>
+      <View style={styles.modes}>
+        <Segments
+          label="Mode"
+          options={Object.values(MODES)}
+          value={mode}
+          onChange={(chosen) => void recorder.send({ type: "mode", mode: chosen })}
+        />
+      </View>
+      <HistoryKeys />
+    </KeyRow>
   );
 }
 

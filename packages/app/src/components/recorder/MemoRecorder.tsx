@@ -10,7 +10,7 @@ import {
 } from "../../state/useRecorder";
 import { useTask } from "../../state/useTask";
 import { MicrophoneDenied } from "../Denied";
-import { DeleteKey, HistoryKeys } from "./EditKeys";
+import { DeleteKey, ModeKeys } from "./EditKeys";
 import { Key, KeyCard, KeyRow, useIsEmpty } from "./Key";
 import { Overview } from "./Overview";
 import { Readout, RecorderNotice } from "./Readout";
@@ -37,13 +37,11 @@ function OpenMemo({ id }: { id: string }): ReactNode {
           <RecorderNotice kind="memo" />
           <Readout />
           <KeyRow>
-            <Overview shown={Infinity} />
-          </KeyRow>
-          <KeyRow>
             <DeleteKey />
-            <HistoryKeys />
+            <Overview shown={Infinity} />
             <SendKey id={id} />
           </KeyRow>
+          <ModeKeys />
           <MainKeys />
         </KeyCard>
       </RecorderContext>
@@ -60,6 +58,7 @@ function SendKey({ id }: { id: string }): ReactNode {
   return (
     <Key
       label="Send memo"
+      caption="Send"
       icon="send"
       ink="accent"
       disabled={useIsEmpty()}

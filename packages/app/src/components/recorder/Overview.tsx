@@ -67,6 +67,6 @@ function Strip({ width, shown }: { width: number; shown: number }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  room: { flex: 1 },
+  room: { flex: 4 },
   target: { height: theme.size.touch, justifyContent: "center", overflow: "hidden" },
 }));
