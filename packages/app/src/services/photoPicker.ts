@@ -30,18 +30,14 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<str
 
 /** Always encodes anew: that writes the upright pixels alone, without EXIF and its location. */
 export async function toSmallJpeg(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
+  // Unlike `resize`, bounds never enlarge, and a 200-megapixel photo is never whole in memory.
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: LIMITS.photoLongEdge,
+    maxHeight: LIMITS.photoLongEdge,
+  });
   let image: ImageRef | undefined;
   try {
     image = await context.renderAsync();
-    const { width, height } = image;
-    if (Math.max(width, height) > LIMITS.photoLongEdge) {
-      image.release();
-      // Given both sides, the library would distort the picture.
-      image = await context
-        .resize({ [width >= height ? "width" : "height"]: LIMITS.photoLongEdge })
-        .renderAsync();
-    }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
     image?.release();
