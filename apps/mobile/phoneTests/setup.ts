@@ -1,30 +1,41 @@
 /** Puts the fakes where the native modules would be, so that each library's own JavaScript runs. */
 import { afterAll, afterEach, beforeEach, expect, jest } from "@jest/globals";
-import {
-  audioSystem,
-  crashes,
-  keychain,
-  loudspeaker,
-  mic,
-  openHandles,
-  ownModule,
-  sharedFiles,
-  storage,
-  trustStore,
-} from "./fakes";
+import * as phone from "./fakes";
 import { ExpoAudio } from "./fakes/audio";
+import { ExpoCamera, ExponentImagePicker } from "./fakes/camera";
 import { ExpoCrypto } from "./fakes/crypto";
 import { DictationNative } from "./fakes/dictationNative";
+import { ExpoFetchModule } from "./fakes/fetch";
 import { FileSystem } from "./fakes/fileSystem";
+import { ExpoNetwork } from "./fakes/network";
+import { ExpoImageManipulator } from "./fakes/pictures";
 import { ExpoSecureStore } from "./fakes/secureStore";
 import { ExpoSharing } from "./fakes/sharing";
+import {
+  Alert,
+  AppState,
+  ExpoClipboard,
+  ExpoFontUtils,
+  ExpoKeepAwake,
+  Linking,
+} from "./fakes/system";
+import { ExpoWebBrowser } from "./fakes/webBrowser";
 
 const fakes: Record<string, object> = {
   DictationNative,
   ExpoAudio,
+  ExpoCamera,
+  ExpoClipboard,
   ExpoCrypto,
+  ExpoFetchModule,
+  ExpoFontUtils,
+  ExpoImageManipulator,
+  ExpoKeepAwake,
+  ExponentImagePicker,
+  ExpoNetwork,
   ExpoSecureStore,
   ExpoSharing,
+  ExpoWebBrowser,
   FileSystem,
 };
 
@@ -38,20 +49,30 @@ const records = jest.requireActual<{ clear(): Promise<void> }>(
   "@react-native-async-storage/async-storage/jest/async-storage-mock",
 );
 
-// These instances outlive `jest.resetModules`, which thus relaunches the app on the same phone.
+// These instances outlive a reload of the app's modules, which thus relaunches it on the same phone.
 jest.doMock("expo-modules-core", () => core);
 jest.doMock("@react-native-async-storage/async-storage", () => records);
+for (const [name, fake] of Object.entries({ Alert, AppState, Linking })) {
+  jest.doMock(`react-native/Libraries/${name}/${name}`, () => ({
+    __esModule: true,
+    default: fake,
+  }));
+}
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 
 beforeEach(async () => {
-  for (const part of [mic, audioSystem, loudspeaker, keychain, ownModule]) part.reset();
-  for (const list of [crashes, sharedFiles, trustStore.certificates]) list.length = 0;
-  openHandles.clear();
-  storage.reinstall();
+  for (const part of Object.values(phone))
+    if (typeof part === "object" && "reset" in part) part.reset();
+  for (const list of [phone.crashes, phone.sharedFiles, phone.trustStore.certificates])
+    list.length = 0;
+  phone.openHandles.clear();
+  phone.storage.reinstall();
   await records.clear();
 });
 
 afterEach(() => {
-  expect(crashes).toEqual([]);
+  expect(phone.crashes).toEqual([]);
 });
 
-afterAll(() => storage.uninstall());
+afterAll(() => phone.storage.uninstall());

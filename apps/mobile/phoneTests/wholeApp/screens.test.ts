@@ -1,0 +1,187 @@
+import { expect, test } from "@jest/globals";
+import { act, fireEvent, screen } from "@testing-library/react-native/pure";
+import { readFileSync, rmSync } from "node:fs";
+import {
+  browser,
+  camera,
+  encoding,
+  isIos,
+  mic,
+  photoLibrary,
+  resizing,
+  sharedFiles,
+  storage,
+  system,
+} from "../fakes";
+import { launch, pass, quit, until } from "./support/app";
+import {
+  beginLetter,
+  dictate,
+  filesUnder,
+  link,
+  listen,
+  newLetter,
+  onlyArrivalAt,
+  photosIn,
+  send,
+  signIn,
+  speechIn,
+} from "./support/author";
+import { answer, button, goBack, openTab, pick, scan, see, tap, type } from "./support/controls";
+import { runOffice } from "./support/office";
+import { expectPieces, RATE } from "./support/samples";
+
+const office = runOffice();
+
+const JPEG_80 = { format: "jpeg", compress: 0.8 };
+const CHART = { subject: "chart", width: 800, height: 600 };
+const WOUND = {
+  subject: "wound",
+  width: 16_320,
+  height: 12_240,
+  exif: { isSideways: true, location: "Ward 4" },
+};
+
+test("a QR code names the office, and a cancelled sign-in says so", async () => {
+  await launch();
+  await tap("Scan QR code");
+  await scan(office.url);
+  await see(/^This code links to localhost:/);
+  await tap("Continue", "Sign in");
+  await until(() => expect(browser.page).not.toBeNull());
+  await act(() => browser.page!.close(null));
+  await see("Sign-in was cancelled.");
+
+  await signIn(office, "lawyer");
+  await see("No drafts. Tap + to dictate.");
+});
+
+test("photos arrive upright, small and without EXIF, also after the app's folder has moved", async () => {
+  await beginLetter(office);
+  const said = await dictate(2);
+  await tap("Details", "Take photo");
+  await pick("camera", WOUND);
+  await tap("Choose photos");
+  await pick("library", CHART);
+  await see("Photos (2 of 10)");
+  expect(filesUnder(storage.cache)).toEqual([]);
+  await quit();
+  storage.moveContainer();
+  rmSync(storage.cache, { recursive: true });
+
+  await launch();
+  await tap(/^Letter.*2 photos/);
+  expectPieces(await listen(3), said);
+  await send();
+  expect(photosIn(await onlyArrivalAt(office))).toEqual([
+    { subject: "wound", width: 1536, height: 2048, savedAs: JPEG_80 },
+    { ...CHART, savedAs: JPEG_80 },
+  ]);
+});
+
+test("without the camera, photos come from the library and the barcode is typed", async () => {
+  camera.answer = "denied";
+  await beginLetter(office);
+  await tap("Details", "Take photo");
+  await pick("library", CHART);
+  await see("Photos (1 of 10)");
+  expect(screen.queryByText("Take photo")).toBeNull();
+  await tap("Scan barcode", "Type it instead");
+  await type("Barcode", "004711");
+  await goBack();
+  await see("004711");
+
+  camera.permission = "granted";
+  photoLibrary.permission = "denied";
+  await tap("Details");
+  await button("Take photo");
+  // Android's picker needs no permission.
+  expect(screen.queryAllByText("Choose photos")).toHaveLength(isIos ? 0 : 1);
+});
+
+test("a barcode needs three equal readings and a tap, keeps its zeros, and is never shortened", async () => {
+  const stored = (): string => screen.getByLabelText("Barcode").props.value;
+  await beginLetter(office);
+  await tap("Details", "Scan barcode");
+  await scan("1B0042", "1B0042", "AB0042", "AB0042");
+  expect(screen.queryByText("Use this code")).toBeNull();
+  await scan("AB0042");
+  await see("AB0042");
+  await tap("Cancel");
+  expect(stored()).toBe("");
+
+  await tap("Scan barcode");
+  await scan(...Array(3).fill("004711"));
+  await tap("Use this code", "Scan barcode");
+  await scan(...Array(3).fill("7".repeat(65)));
+  await see(/at most 64/);
+  expect(screen.queryByText("Use this code")).toBeNull();
+  await tap("Cancel");
+  expect(stored()).toBe("004711");
+});
+
+test("slow resizing and encoding for one patient leave the next one's letter untouched", async () => {
+  await beginLetter(office);
+  const aboutA = await dictate(2);
+  await tap("Details", "Choose photos");
+  resizing.shut();
+  encoding.shut();
+  await pick("library", CHART);
+  await type("Barcode", "PATIENT-A");
+  await goBack();
+  await send();
+  await goBack();
+  await goBack();
+
+  await newLetter();
+  const aboutB = await dictate(1, async () => {
+    resizing.open();
+    await pass(500);
+    encoding.open();
+    await pass(1000);
+    await tap("Pause");
+  });
+  const a = await onlyArrivalAt(office);
+  expectPieces(speechIn(a), aboutA);
+  expect([a.metadata.barcode, photosIn(a)]).toMatchObject(["PATIENT-A", [CHART]]);
+
+  await send();
+  await until(async () => expect(await office.received()).toHaveLength(2));
+  const b = (await office.received())[1]!;
+  expectPieces(speechIn(b), aboutB);
+  expect([b.metadata.barcode, photosIn(b)]).toEqual([null, []]);
+});
+
+test("a screen reader can delete a draft, and all its files go", async () => {
+  await beginLetter(office);
+  await dictate(2);
+  await goBack();
+  const row = await button(/^Letter.*0:02/);
+  await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } });
+  await answer("Delete");
+  await see("No drafts. Tap + to dictate.");
+  expect(filesUnder(storage.documents).filter((path) => path.includes("accounts"))).toEqual([]);
+});
+
+test("a memo stops at two minutes, and its text can be corrected, copied and shared", async () => {
+  await launch();
+  await link(office);
+  await openTab("Memos");
+  await tap("Record");
+  await pass(121_000, 1000);
+  await see(/^The 2-minute limit is reached/);
+  expect(mic.isOn()).toBe(false);
+  await tap("Send memo");
+  const memo = await onlyArrivalAt(office);
+  expect(speechIn(memo)).toHaveLength(120 * RATE);
+  expect(memo.metadata).toMatchObject({ kind: "memo", recognize: true, recipientId: null });
+
+  await office.setState(memo.serverId, "done", "Call the curt");
+  await pass(60_000, 1000);
+  await tap(/Yourself.*Done/);
+  await type("Recognized text", "Call the court");
+  await tap("Copy", "Share");
+  await until(() => expect(sharedFiles).toHaveLength(1));
+  expect(system.clipboard).toBe("Call the court");
+  expect(readFileSync(sharedFiles[0]!.path, "utf8")).toBe("Call the court");
+});
