@@ -1,5 +1,15 @@
 import { expect, test } from "@jest/globals";
-import { audioSystem, isIos, loudspeaker, mic, ownModule, signal, storage, system } from "../fakes";
+import {
+  audioSystem,
+  isIos,
+  loudspeaker,
+  mic,
+  micStart,
+  ownModule,
+  signal,
+  storage,
+  system,
+} from "../fakes";
 import { launch, pass, quit, until } from "./support/app";
 import {
   beginLetter,
@@ -98,7 +108,7 @@ test("a headset that goes off during a take loses nothing that was said", async 
   expectPieces(await listen(5), said);
 });
 
-test("push-to-talk keeps all up to the release, and a quick tap keeps nothing", async () => {
+test("push-to-talk keeps all up to the release, and nothing if that comes before the microphone starts", async () => {
   await launch();
   await link(office);
   await turnOn("Push-to-talk");
@@ -108,8 +118,11 @@ test("push-to-talk keeps all up to the release, and a quick tap keeps nothing", 
   const said = signal(0, mic.position);
   expect(said.length).toBeGreaterThanOrEqual(2.4 * RATE);
 
+  micStart.shut();
   await hold("Hold to talk", 50);
-  await pass(1000);
+  await pass(200);
+  micStart.open();
+  await pass(1000, 10);
   expect(mic.isOn()).toBe(false);
   expectPieces(await listen(3), said);
 });

@@ -1,6 +1,8 @@
+import { lightColors } from "@dictation/app/ui/palette";
 import { expect, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native/pure";
 import { readFileSync, rmSync } from "node:fs";
+import { processColor } from "react-native";
 import {
   browser,
   camera,
@@ -13,7 +15,7 @@ import {
   storage,
   system,
 } from "../fakes";
-import { launch, pass, quit, until } from "./support/app";
+import { launch, pass, quit, takeComplaints, until } from "./support/app";
 import {
   beginLetter,
   dictate,
@@ -27,7 +29,20 @@ import {
   signIn,
   speechIn,
 } from "./support/author";
-import { answer, button, goBack, openTab, pick, scan, see, tap, type } from "./support/controls";
+import {
+  answer,
+  button,
+  choose,
+  chosenIn,
+  goBack,
+  openTab,
+  pick,
+  scan,
+  see,
+  tap,
+  type,
+  viewsWith,
+} from "./support/controls";
 import { runOffice } from "./support/office";
 import { expectPieces, RATE } from "./support/samples";
 
@@ -54,6 +69,34 @@ test("a QR code names the office, and a cancelled sign-in says so", async () => 
 
   await signIn(office, "lawyer");
   await see("No drafts. Tap + to dictate.");
+});
+
+test("the tabs' icons, which are drawn in white, take the theme's colour", async () => {
+  await launch();
+  await link(office);
+  const normal = {
+    tabBarItemIconColor: processColor(lightColors.muted),
+  };
+  const tinted = isIos
+    ? { iconImageRenderingMode: "template", standardAppearance: { stacked: { normal } } }
+    : { standardAppearance: { normal } };
+  await until(() =>
+    expect(viewsWith("screenKey").map((tab) => tab.props)).toMatchObject(Array(4).fill(tinted)),
+  );
+});
+
+test("a chosen recipient stays shown while it is saved, and is taken back if the save fails", async () => {
+  await beginLetter(office);
+  await tap("Details");
+  await choose("Recipient", "Tom Adeyemi");
+  expect([chosenIn("Recipient"), takeComplaints()]).toEqual(["Tom Adeyemi", []]);
+
+  storage.freeBytes = 0;
+  await choose("Recipient", "Typing pool");
+  await see(/^Your change could not be saved/);
+  // The command that turns a picker back finds no native view here.
+  const turnedBack = expect.stringMatching(/^dispatchCommand/);
+  expect([chosenIn("Recipient"), takeComplaints()]).toEqual(["Tom Adeyemi", [turnedBack]]);
 });
 
 test("photos arrive upright, small and without EXIF, also after the app's folder has moved", async () => {

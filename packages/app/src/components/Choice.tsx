@@ -2,6 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useChosen, type Save } from "../state/useChosen";
 import { Labelled } from "./Layout";
 
 interface ChoiceProps<Value extends string> {
@@ -9,7 +10,7 @@ interface ChoiceProps<Value extends string> {
   options: { value: Value; label: string }[];
   value: Value;
   error?: string;
-  onChange(value: Value): void;
+  onChange: Save<Value>;
 }
 
 /** The platform's own picker: a wheel on iOS, a menu on Android and in the browser. */
@@ -21,6 +22,7 @@ export function Choice<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors, type, size, space } = useUnistyles().theme;
+  const [shown, choose] = useChosen(value, onChange);
   const text = { ...type.body, color: colors.text };
   const select = {
     ...text,
@@ -35,8 +37,8 @@ export function Choice<Value extends string>({
       <View style={styles.frame}>
         <Picker
           accessibilityLabel={label}
-          selectedValue={value}
-          onValueChange={(chosen) => onChange(chosen)}
+          selectedValue={shown}
+          onValueChange={choose}
           dropdownIconColor={colors.muted}
           itemStyle={{ ...text, height: 3 * size.touch }}
           style={Platform.OS === "web" ? select : text}

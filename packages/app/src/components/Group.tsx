@@ -2,6 +2,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { Switch, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useChosen, type Save } from "../state/useChosen";
 import { lightColors } from "../ui/palette";
 import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
@@ -49,11 +50,12 @@ interface SwitchRowProps {
   icon: IconName;
   label: string;
   value: boolean;
-  onChange(value: boolean): void;
+  onChange: Save<boolean>;
 }
 
 export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useUnistyles().theme;
+  const [isOn, choose] = useChosen(value, onChange);
   // The browser's switch has a second thumb colour, which phones' types do not know.
   const thumb = { thumbColor: lightColors.field, activeThumbColor: lightColors.field };
   return (
@@ -63,7 +65,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
         aria-hidden
         role="none"
         tabIndex={-1}
-        onPress={() => onChange(!value)}
+        onPress={() => choose(!isOn)}
         style={styles.behind}
       />
       <View style={styles.switchLabel}>
@@ -73,9 +75,10 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
         </Txt>
       </View>
       <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        // A phone's switch ignores `aria-label`.
+        accessibilityLabel={label}
+        value={isOn}
+        onValueChange={choose}
         trackColor={{ true: colors.accent, false: colors.wave }}
         {...thumb}
       />

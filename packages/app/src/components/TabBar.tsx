@@ -1,8 +1,8 @@
-import { Glyphs } from "./Icon";
-import { useTabs } from "../state/useTabs";
 import { NativeTabs } from "expo-router/native-tabs";
 import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
+import { useTabs } from "../state/useTabs";
+import { Glyphs } from "./Icon";
 
 const { Trigger } = NativeTabs;
 
@@ -11,6 +11,9 @@ export function TabBar(): ReactNode {
   return (
     <NativeTabs
       tintColor={colors.accent}
+      // Without a colour, iOS leaves the other tabs' icons as they are drawn: white.
+      iconColor={{ default: colors.muted }}
+      labelStyle={{ default: { color: colors.muted } }}
       backgroundColor={colors.bar}
       indicatorColor={colors.accentWash}
       badgeBackgroundColor={colors.caution}

@@ -31,8 +31,8 @@ function DetailsForm({ draft }: { draft: Dictation }): ReactNode {
   const { problems } = checkSend(draft, recipients, useNow());
   const errorFor = (field: keyof Dictation): string | undefined =>
     problems.find((it) => it.field === field)?.message;
-  const save = (changes: Partial<Dictation>): void =>
-    void library.editDraft(draft.id, () => changes).catch(reportProblem);
+  const save = (changes: Partial<Dictation>): Promise<unknown> =>
+    library.editDraft(draft.id, () => changes).catch(reportProblem);
 
   function saveField(index: number, value: string): void {
     library

@@ -1,7 +1,7 @@
 import { supportsSelfCorrection } from "@dictation/protocol";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../components/Button";
@@ -26,7 +26,8 @@ export default function Memos(): ReactNode {
           />
         }
       />
-      <SafeAreaView edges={["bottom"]}>
+      {/* Only on iOS does a tab reach under the bar. */}
+      <SafeAreaView edges={Platform.OS === "ios" ? ["bottom"] : []}>
         <View style={styles.recorder}>
           {supportsSelfCorrection(serverVersion) ? (
             isFocused && <MemoRecorder />

@@ -19,8 +19,8 @@ const QUALITIES = [
   { value: "high", label: "High" },
 ] as const;
 
-function change(changes: Partial<Values>): void {
-  settings.change(changes).catch(reportProblem);
+function change(changes: Partial<Values>): Promise<void> {
+  return settings.change(changes).catch(reportProblem);
 }
 
 export default function Settings(): ReactNode {

@@ -63,8 +63,13 @@ beforeEach(() => {
 
 afterEach(async () => {
   await quit();
-  expect(complaints.splice(0).filter((text) => !EARLY_PRELOAD.test(text))).toEqual([]);
+  expect(takeComplaints()).toEqual([]);
 });
+
+/** What React and the libraries have logged since the last call. Any that is left fails the test. */
+export function takeComplaints(): string[] {
+  return complaints.splice(0).filter((text) => !EARLY_PRELOAD.test(text));
+}
 
 /** Loads the app's own modules anew, so that it knows only what the phone has stored. */
 export async function launch(): Promise<void> {

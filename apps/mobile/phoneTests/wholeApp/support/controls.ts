@@ -1,6 +1,6 @@
 /** What a finger and an eye can do with the app's screens and the system's. */
 import { expect, jest } from "@jest/globals";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native/pure";
+import { act, screen, userEvent } from "@testing-library/react-native/pure";
 import type { TestInstance } from "test-renderer";
 import { isIos, picker, type Picture, system } from "../../fakes";
 import { pass, until } from "./app";
@@ -43,8 +43,28 @@ export async function type(label: string, text: string): Promise<void> {
   await user.paste(await until(() => screen.getByLabelText(label)), text);
 }
 
+/** A native switch gets its name from `accessibilityLabel` alone. */
 export async function switchOn(name: string): Promise<void> {
-  await fireEvent(await until(() => screen.getByRole("switch", { name })), "valueChange", true);
+  const named = viewsWith("onChange").find((view) => view.props.accessibilityLabel === name);
+  await emit(named, "onChange", { value: true });
+}
+
+function pickerNamed(name: string): TestInstance {
+  return viewsWith("items").find((view) => view.props.accessibilityLabel === name)!;
+}
+
+export async function choose(name: string, label: string): Promise<void> {
+  const view = pickerNamed(name);
+  const items: { label: string; value?: string }[] = view.props.items;
+  const position = items.findIndex((item) => item.label === label);
+  if (isIos) await emit(view, "onChange", { newIndex: position, newValue: items[position]!.value });
+  else await emit(view, "onSelect", { position });
+  await pass(100);
+}
+
+export function chosenIn(name: string): string {
+  const { items, selectedIndex, selected } = pickerNamed(name).props;
+  return items[isIos ? selectedIndex : selected].label;
 }
 
 /** The native views, shown or covered, that have this property. */
