@@ -78,3 +78,21 @@ test("a Wi-Fi login page in place of the receipt is tried again", async ({ autho
   await expect(author.button(/^Letter/)).toContainText("Sent");
   await author.untilStored(1);
 });
+
+test("a dictation stays sent when the browser is killed right afterwards", async ({
+  author,
+  device,
+}) => {
+  await author.newDraft();
+  // Long enough for a store that saves late to hold the draft, and nothing after it.
+  await author.speak(6);
+  await author.send();
+  await expect(author.button(/^Letter/)).toContainText("Sent");
+  await device.kill();
+
+  await device.launch();
+  await expect(author.text("No drafts. Tap + to dictate.")).toBeVisible();
+  await author.tab("Sent");
+  await expect(author.button(/^Letter/)).toContainText("Sent");
+  await expect(author.page.getByRole("alert")).toBeHidden();
+});

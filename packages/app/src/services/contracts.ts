@@ -12,6 +12,14 @@ export type AdoptFile = (uri: string, path: string) => Promise<void>;
 /** Deletes a file that a library made, such as the picker's copy of a photo. */
 export type DiscardFile = (uri: string) => void;
 
+/** Small texts by key. A change that has resolved outlives a killed app. */
+export interface KeyValues {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
 /** Whether the microphone may be used. With `ask`, the system may put its question to the user. */
 export type MicrophoneAllowed = (ask: boolean) => Promise<boolean>;
 

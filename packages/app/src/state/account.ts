@@ -7,9 +7,9 @@ import {
   type OfficeApi,
 } from "@dictation/delivery";
 import { observable, observe, type Observable } from "@legendapp/state";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { disk } from "../services/files";
+import { keyValues } from "../services/keyValues";
 import { counted } from "../ui/format";
 import { currentConditions } from "./conditions";
 import { Library } from "./library";
@@ -44,9 +44,7 @@ export async function openAccount({
     CryptoDigestAlgorithm.SHA256,
     `${serverUrl}\n${authorCode}`,
   );
-  const library = new Library(
-    new RecordStore(AsyncStorage, disk, `accounts/${owner.slice(0, 32)}`),
-  );
+  const library = new Library(new RecordStore(keyValues, disk, `accounts/${owner.slice(0, 32)}`));
   await library.loadOpen();
 
   const activity$ = observable<Record<string, Activity>>({});

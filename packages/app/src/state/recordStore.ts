@@ -6,15 +6,8 @@ import {
   type Disk,
 } from "@dictation/protocol";
 import { z } from "zod";
+import type { KeyValues } from "../services/contracts";
 import { newDraft } from "./draftRules";
-
-/** The part of async-storage that records need. */
-export interface KeyValues {
-  getAllKeys(): Promise<readonly string[]>;
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
 
 /** The key tells the few records that launch needs from the many that are already at the office. */
 export type Shelf = "open" | "delivered";

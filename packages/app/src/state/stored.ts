@@ -1,7 +1,7 @@
 import { parseJson, turnsByKey } from "@dictation/protocol";
 import { observable, type Observable } from "@legendapp/state";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
+import { keyValues } from "../services/keyValues";
 
 const inTurn = turnsByKey();
 
@@ -20,12 +20,12 @@ export function stored<T extends object>(key: string, schema: z.ZodType<T>, init
   return {
     get,
     async load() {
-      value$.set(parseJson((await AsyncStorage.getItem(key)) ?? "", versioned)?.value ?? initial);
+      value$.set(parseJson((await keyValues.getItem(key)) ?? "", versioned)?.value ?? initial);
     },
     change: (changes) =>
       inTurn(key, async () => {
         const value = { ...get(), ...changes };
-        await AsyncStorage.setItem(key, JSON.stringify({ version: 1, value }));
+        await keyValues.setItem(key, JSON.stringify({ version: 1, value }));
         value$.set(value);
       }),
   };
