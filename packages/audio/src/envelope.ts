@@ -29,7 +29,7 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
 }
 
 /** From 0 to 1. A mildly compressed scale shows soft speech without swelling the room's noise. */
-export function heightOf(peak: number): number {
+function heightOf(peak: number): number {
   return peak === 0 ? 0 : 10 ** ((peak - LOUDEST_PEAK) / STEPS_PER_DECIBEL / 30);
 }
 

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { applySplice, countSchema, editListSchema, spliceSchema, type Splice } from "./editList";
 
-export const UNDO_STEPS = 100;
+const UNDO_STEPS = 100;
 
 /** `cursor` is where the author stood before the edit; undo returns there. */
 const stepSchema = spliceSchema.extend({ cursor: countSchema });

@@ -3,7 +3,7 @@ import { lengthOf, locate, type EditList } from "./editList";
 import { readTake, type RecordingPlace } from "./takeFiles";
 import { bytesOf, wavHeader } from "./wav";
 
-export const RAMP_SECONDS = 0.005;
+const RAMP_SECONDS = 0.005;
 const CHUNK_SAMPLES = 256 * 1024;
 
 /** Fills `target` with the recording from `from` on. A sample's value does not depend on the window. */

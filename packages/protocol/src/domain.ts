@@ -39,7 +39,6 @@ export const encodedAudioSchema = z.object({
   sizeBytes: z.int().positive(),
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
-export type EncodedAudio = z.infer<typeof encodedAudioSchema>;
 
 export const photoSchema = z.object({
   id: z.uuid(),
@@ -81,7 +80,6 @@ export const detailsSchema = z.object({
   durationMs: z.int().nonnegative(),
   createdAt: timestampSchema,
 });
-export type Details = z.infer<typeof detailsSchema>;
 
 /** The send check. The app runs it before it queues a dictation, the office before it stores one. */
 export const sendableSchema = detailsSchema

@@ -1,8 +1,8 @@
-import { Icon } from "./Icon";
-import { useTabs } from "../state/useTabs";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
+import { useTabs } from "../state/useTabs";
+import { Icon } from "./Icon";
 
 /** In a browser, the native tabs are a pill without icons that covers the title. */
 export function TabBar(): ReactNode {

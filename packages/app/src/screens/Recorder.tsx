@@ -49,7 +49,7 @@ function DraftRecorder({ draft }: { draft: Dictation }): ReactNode {
         <RecorderContext value={recorder}>
           <Readout />
           <View style={styles.wave}>
-            <WaveCard />
+            <WaveCard blankText={denied ? "Nothing recorded yet." : "Tap Record and speak."} />
             <View style={styles.notice}>
               <RecorderNotice kind={draft.kind} />
             </View>

@@ -34,7 +34,7 @@ export async function link(office: Office, userName: string = "lawyer"): Promise
 export async function newLetter(): Promise<void> {
   await openTab("Drafts");
   await tap("New dictation", /^Letter.*Vocabulary/);
-  await see("Tap Record and speak.");
+  await see(/^(Tap Record and speak|Nothing recorded yet)/);
 }
 
 /** From a new installation to the Recorder of an empty letter. */

@@ -14,7 +14,7 @@ const USUAL_SCALE = 12;
 const ZOOM_STEP = 3;
 
 /** The waveform over its overview, with the zoom that they share. */
-export function WaveCard(): ReactNode {
+export function WaveCard({ blankText }: { blankText: string }): ReactNode {
   const [size, onLayout] = useSize();
   const [wanted, setWanted] = useState(USUAL_SCALE);
   const bars = Math.max(1, size.width / BAR_PITCH);
@@ -36,7 +36,7 @@ export function WaveCard(): ReactNode {
       <View onLayout={onLayout} style={styles.wave}>
         {isBlank ? (
           <Txt centered color="muted">
-            Tap Record and speak.
+            {blankText}
           </Txt>
         ) : (
           <Waveform
