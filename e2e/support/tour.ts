@@ -12,6 +12,7 @@ export async function tour(author, look) {
   await author.button("New dictation").waitFor();
   await look("drafts-empty");
   await author.tap("New dictation");
+  await author.button(/^Letter/).waitFor();
   await look("templates");
   await author.tap(/^Letter/);
   await author.button("Record").waitFor();
@@ -48,13 +49,17 @@ export async function tour(author, look) {
   await author.tap("Mark start");
   await author.goTo(4);
   await author.tap("Mark end");
+  await author.button("Cut").waitFor();
   await look("recorder-marked");
   await author.tap("Back");
+  await author.button(/^Reply/).waitFor();
   await look("drafts");
   await author.tap(/^Reply/, "Delete recording");
+  await author.button("Cancel").waitFor();
   await look("confirm");
   await author.confirm("Cancel");
   await author.tap("Send");
+  await author.button("Send now").waitFor();
   await look("send");
   await author.tap("Back");
   await office.setState(
@@ -81,5 +86,6 @@ export async function tour(author, look) {
   await author.button(/^Memo/).waitFor();
   await look("memos");
   await author.tab("Settings");
+  await author.button("Sync now").waitFor();
   await look("settings");
 }
