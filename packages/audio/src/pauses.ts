@@ -1,5 +1,6 @@
 /** Finds the pauses between phrases in the stored peaks. No audio is read. */
 import type { Envelope } from "./envelope";
+import { within } from "./marks";
 import { LOUDEST_PEAK, PEAKS_PER_SECOND, STEPS_PER_DECIBEL } from "./peaks";
 
 // Lengths here are counted in peaks.
@@ -23,7 +24,7 @@ export function pauseFrom(envelope: Envelope, position: number, direction: -1 | 
   const furthest = here + direction * REACH;
   const stops = stopsBetween(envelope, Math.min(here, furthest), Math.max(here, furthest));
   const stop = (direction > 0 ? stops[0] : stops[stops.length - 1]) ?? furthest;
-  return Math.max(0, Math.min(envelope.length, Math.round(stop * envelope.samplesPerPeak)));
+  return within(stop * envelope.samplesPerPeak, envelope.length);
 }
 
 function stopsBetween(envelope: Envelope, from: number, to: number): number[] {

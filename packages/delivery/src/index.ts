@@ -6,7 +6,7 @@ export { discoverOffice, type OfficeAddress, officeAddressSchema } from "./offic
 export type { Fetch } from "./office/exchange";
 export { httpOffice } from "./office/httpOffice";
 export { type OfficeApi, type Upload, uploadOf, type UploadWatch } from "./office/officeApi";
-export { OfficeError, type OfficeErrorKind } from "./office/officeError";
+export { isOfficeError, OfficeError, type OfficeErrorKind } from "./office/officeError";
 export { Tokens } from "./office/tokens";
 export type { PrepareAudio } from "./outbox/attempt";
 export { Outbox, type OutboxOptions } from "./outbox/outbox";

@@ -6,6 +6,7 @@ export * from "./json";
 export * from "./limits";
 export * from "./record";
 export * from "./revisions";
+export * from "./text";
 export * from "./turns";
 export * from "./version";
 export * from "./wire";

@@ -28,7 +28,7 @@ export const dictationSchema = detailsSchema.extend({
   barcode: z.string().nullable(),
   fields: z.array(z.object({ label: z.string(), value: z.string() })),
   state: stateSchema,
-  /** Fixed when the draft is made, since all its takes share one sample rate. */
+  /** Fixed from the first take on, since all takes share one sample rate. */
   quality: qualitySchema,
   /** Kept here because the office may drop the template later. */
   templateName: z.string(),
@@ -50,7 +50,12 @@ export const dictationSchema = detailsSchema.extend({
 export type Dictation = z.infer<typeof dictationSchema>;
 export type Attachment = Dictation["attachments"][number];
 
+/** On its way to the office with no more help from the author. */
+export function isInQueue({ state }: Pick<Dictation, "state">): boolean {
+  return state === "queued" || state === "uploading";
+}
+
 /** Sent by the author, and not yet acknowledged by the office. */
-export function isUndelivered({ state }: Pick<Dictation, "state">): boolean {
-  return state === "queued" || state === "uploading" || state === "failed";
+export function isUndelivered(dictation: Pick<Dictation, "state">): boolean {
+  return isInQueue(dictation) || dictation.state === "failed";
 }

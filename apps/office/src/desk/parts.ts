@@ -1,5 +1,5 @@
 /** What the desk's list and its detail page both show. */
-import type { OfficeState } from "@dictation/protocol";
+import { minutesAndSeconds, type OfficeState } from "@dictation/protocol";
 import { html } from "hono/html";
 import { AUTHORS } from "../accounts";
 import type { OfficeDictation } from "../dictation";
@@ -33,8 +33,7 @@ export function time(at: string): Html {
 }
 
 export function lengthOf({ durationMs }: OfficeDictation): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+  return minutesAndSeconds(durationMs / 1000);
 }
 
 export function namesOf(

@@ -1,4 +1,4 @@
-import type { Dictation } from "@dictation/protocol";
+import { minutesAndSeconds, type Dictation } from "@dictation/protocol";
 import { router } from "expo-router";
 import { useRef, type ReactNode } from "react";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useAccount, useDictation } from "../state/hooks";
 import { deleteDictation } from "../state/recordings";
 import { useTask } from "../state/useTask";
-import { minutesAndSeconds, titleOf } from "../ui/format";
+import { titleOf } from "../ui/format";
 import { Chip } from "./Chip";
 import { confirm } from "./Confirm";
 import { Age, DictationCard } from "./DictationCard";

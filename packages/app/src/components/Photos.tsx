@@ -1,4 +1,4 @@
-import { LIMITS, type Attachment, type Dictation } from "@dictation/protocol";
+import { messageOf, LIMITS, type Attachment, type Dictation } from "@dictation/protocol";
 import { useValue } from "@legendapp/state/react";
 import { useEffect, useState, type ReactNode } from "react";
 import { Image, View } from "react-native";
@@ -8,7 +8,7 @@ import { deniedSources, pickPhotos, type PhotoSource } from "../services/photoPi
 import { foreground$ } from "../state/conditions";
 import { NOT_AN_IMAGE, attachPhotos, photosUnderWay$, removePhoto } from "../state/drafts";
 import { useAccount } from "../state/hooks";
-import { messageOf, reportProblem } from "../state/problems";
+import { reportProblem } from "../state/problems";
 import { useFileUri } from "../state/useFileUri";
 import { counted } from "../ui/format";
 import { Button } from "./Button";

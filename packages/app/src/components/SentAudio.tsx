@@ -1,3 +1,4 @@
+import { minutesAndSeconds } from "@dictation/protocol";
 import { useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import { skipPlayer, startPlayer, stopPlayer, watchPlayer } from "../services/fi
 import { foreground$ } from "../state/conditions";
 import { reportProblem } from "../state/problems";
 import { useFileUri } from "../state/useFileUri";
-import { minutesAndSeconds } from "../ui/format";
 import { IconButton } from "./Button";
 import { Card, Line } from "./Layout";
 import { Meter } from "./Meter";

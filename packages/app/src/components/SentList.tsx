@@ -1,10 +1,9 @@
-import type { Dictation } from "@dictation/protocol";
+import { minutesAndSeconds, type Dictation } from "@dictation/protocol";
 import { useValue } from "@legendapp/state/react";
 import { Stack, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useAccount, useDictation, useListIds, useRecipientName } from "../state/hooks";
 import { useTask } from "../state/useTask";
-import { minutesAndSeconds } from "../ui/format";
 import { CardList } from "./CardList";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { DictationCard } from "./DictationCard";

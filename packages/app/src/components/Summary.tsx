@@ -1,7 +1,7 @@
-import { VOCABULARY_NAMES, type Dictation } from "@dictation/protocol";
+import { minutesAndSeconds, VOCABULARY_NAMES, type Dictation } from "@dictation/protocol";
 import type { ReactNode } from "react";
 import { useLinked, useRecipientName } from "../state/hooks";
-import { minutesAndSeconds, officeName } from "../ui/format";
+import { officeName } from "../ui/format";
 import { FactRow, Group } from "./Group";
 import { Labelled, Line } from "./Layout";
 import { Thumbnail } from "./Photos";

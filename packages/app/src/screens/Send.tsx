@@ -1,5 +1,5 @@
 import { checkSend } from "@dictation/delivery";
-import type { Dictation } from "@dictation/protocol";
+import { isInQueue, type Dictation } from "@dictation/protocol";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "../components/Button";
@@ -58,8 +58,7 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
 /** Shown only while something is moving. Whatever has to wait does so in Sent. */
 function Progress({ dictation }: { dictation: Dictation }): ReactNode {
   const kind = useActivity(dictation.id)?.kind;
-  const isMoving =
-    ["queued", "uploading"].includes(dictation.state) && kind !== "waiting" && kind !== "retrying";
+  const isMoving = isInQueue(dictation) && kind !== "waiting" && kind !== "retrying";
   return (
     <Page
       footer={

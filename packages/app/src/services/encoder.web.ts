@@ -1,3 +1,4 @@
+import { usableCodecs } from "@dictation/protocol";
 import {
   BlobSource,
   BufferTarget,
@@ -16,8 +17,7 @@ export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codec
   const input = new Input({ source: new BlobSource(await opfs.file(wavPath)), formats: [WAVE] });
   try {
     const sampleRate = await (await input.getPrimaryAudioTrack())?.getSampleRate();
-    const wanted = codecs.includes("opus") ? (["aac", "opus"] as const) : (["aac"] as const);
-    const codec = await getFirstEncodableAudioCodec([...wanted], {
+    const codec = await getFirstEncodableAudioCodec(usableCodecs(codecs), {
       numberOfChannels: 1,
       sampleRate,
       bitrate,

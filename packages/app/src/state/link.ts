@@ -1,15 +1,15 @@
 /** The way from an address, through sign-in and pairing, to an open account, and back out. */
 import {
-  OfficeError,
   Tokens,
   discoverOffice,
   httpOffice,
+  isOfficeError,
   officeAddressSchema,
   systemClock,
   type OfficeAddress,
   type OfficeApi,
 } from "@dictation/delivery";
-import { SCRATCH_FOLDER, pairReplySchema, timestampSchema } from "@dictation/protocol";
+import { messageOf, SCRATCH_FOLDER, pairReplySchema, timestampSchema } from "@dictation/protocol";
 import { ObservableHint, observable, when } from "@legendapp/state";
 import { z } from "zod";
 import { disk } from "../services/files";
@@ -17,7 +17,7 @@ import { showSignInPage } from "../services/signInPage";
 import { sendFile } from "../services/upload";
 import { vault } from "../services/vault";
 import { openAccount, type Account } from "./account";
-import { messageOf, reportProblem } from "./problems";
+import { reportProblem } from "./problems";
 import { takeRunning$ } from "./recordings";
 import { stored } from "./stored";
 
@@ -25,7 +25,7 @@ const linkSchema = z.object({
   /** Which screen asks for what is missing, while there is no pairing. */
   step: z.enum(["address", "signIn"]),
   office: officeAddressSchema.nullable(),
-  /** Whether the vault holds a sign-in at that office. The vault alone cannot say: it outlives a reinstall. */
+  /** Whether the vault holds a sign-in at that office. */
   signedIn: z.boolean(),
   pairing: pairReplySchema.nullable(),
   linkedAt: timestampSchema.nullable(),
@@ -91,7 +91,7 @@ export function changeAddress(): Promise<void> {
 /** Reloads the profile, templates and vocabularies. */
 export async function refreshPairing(account: Account): Promise<void> {
   const pairing = await account.api.pair().catch((error: unknown) => {
-    if (error instanceof OfficeError && error.kind === "refused") return null;
+    if (isOfficeError(error, "refused")) return null;
     throw error;
   });
   if (account !== currentAccount()) return;
@@ -116,7 +116,7 @@ async function pair(office: OfficeAddress): Promise<void> {
     await link.change({ office, signedIn: true, pairing, linkedAt: new Date().toISOString() });
   } catch (error) {
     // After a no from the office, the user may want to try another account.
-    const signedIn = error instanceof OfficeError && error.kind === "unreachable";
+    const signedIn = isOfficeError(error, "unreachable");
     await link.change({ step: "address", signedIn });
     if (!signedIn) await tokensFor(office).forget();
     throw error;

@@ -1,11 +1,16 @@
 /** From edit list to the file that the office gets. Only what the list holds is rendered. */
 import { RESERVE_BYTES, byteOffsetOf, inspectM4a, renderWav } from "@dictation/audio";
 import type { PrepareAudio } from "@dictation/delivery";
-import { AUDIO_FORMATS, LIMITS, SCRATCH_FOLDER } from "@dictation/protocol";
+import {
+  usableCodecs,
+  messageOf,
+  AUDIO_FORMATS,
+  LIMITS,
+  SCRATCH_FOLDER,
+} from "@dictation/protocol";
 import { encodeAac } from "../services/encoder";
 import { disk } from "../services/files";
 import type { Library } from "./library";
-import { messageOf } from "./problems";
 import { withRecording } from "./recordings";
 
 /** The encoder reports no progress, so rendering fills only this much of the bar. */
@@ -34,7 +39,7 @@ export function audioPreparer(library: Library): PrepareAudio {
         const { codec, durationMs } = await inspectM4a(disk, path);
         const isWhole = Math.abs(durationMs - seconds * 1000) <= LIMITS.encoderPaddingMs;
         if (!isWhole) throw new Error("The encoder's file is not as long as the recording.");
-        if (codec !== "aac" && !codecs.includes(codec))
+        if (!usableCodecs(codecs).includes(codec))
           throw new Error("The encoder did not write AAC.");
         return { path, codec, sizeBytes: await disk.size(path), sha256: await disk.sha256(path) };
       } catch (cause) {

@@ -1,6 +1,6 @@
 /** The words and the colour for where a dictation stands. */
 import type { Activity } from "@dictation/delivery";
-import type { Dictation, DictationState } from "@dictation/protocol";
+import { isInQueue, type Dictation, type DictationState } from "@dictation/protocol";
 import { lightFormat } from "date-fns/lightFormat";
 import type { Tone } from "../ui/palette";
 
@@ -30,7 +30,7 @@ const WAITING_REASONS = {
 
 export function statusOf({ state, errorMessage }: Dictation, activity?: Activity): Status {
   if (state === "failed") return { ...STATES.failed, detail: errorMessage ?? undefined };
-  if (!activity || (state !== "queued" && state !== "uploading")) return STATES[state];
+  if (!activity || !isInQueue({ state })) return STATES[state];
   switch (activity.kind) {
     case "preparing":
       return {

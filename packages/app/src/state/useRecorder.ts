@@ -1,9 +1,10 @@
+import { messageOf } from "@dictation/protocol";
 import type { Recorder, RecorderView } from "@dictation/audio";
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
 import { microphoneAllowed } from "../services/microphone";
 import { foreground$ } from "./conditions";
 import { useAccount } from "./hooks";
-import { messageOf, reportProblem } from "./problems";
+import { reportProblem } from "./problems";
 import { withRecorder } from "./recordings";
 
 export const RecorderContext = createContext<Recorder | null>(null);

@@ -1,11 +1,5 @@
-import type { Dictation, Recipient } from "@dictation/protocol";
+import { minutesAndSeconds, type Dictation, type Recipient } from "@dictation/protocol";
 import { format } from "date-fns/format";
-
-/** `m:ss`. Minutes run on to 60, as on a dictaphone's counter. */
-export function minutesAndSeconds(seconds: number): string {
-  const whole = Math.round(seconds);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
-}
 
 /** `m:ss.t` */
 export function counterTime(samples: number, sampleRate: number): string {

@@ -1,5 +1,5 @@
 /** One step for one dictation: a probe of the office, then either the encoding or the upload. */
-import type { Dictation } from "@dictation/protocol";
+import { messageOf, usableCodecs, type Dictation } from "@dictation/protocol";
 import type { Clock } from "../clock";
 import { type Conditions, networkBar } from "../conditions";
 import type { DictationStore } from "../dictationStore";
@@ -89,7 +89,7 @@ export class Attempt {
       onProgress: this.beginPhase("preparing"),
     };
     const audio = await prepareAudio(this.dictation, job).catch((cause: unknown) => {
-      throw new OfficeError("local", cause instanceof Error ? cause.message : String(cause), cause);
+      throw new OfficeError("local", messageOf(cause), cause);
     });
     try {
       await this.updateUnlessCancelled((current) => ({ ...current, audio }));
@@ -102,7 +102,7 @@ export class Attempt {
   private async upload(codecs: string[]): Promise<void> {
     const { api, authorCode, clock } = this.options;
     const upload = uploadOf(this.dictation, authorCode);
-    if (!["aac", ...codecs].includes(upload.audio.codec))
+    if (!usableCodecs(codecs).includes(upload.audio.codec))
       throw new OfficeError("local", WRONG_CODEC);
     const report = this.beginPhase("uploading");
     const transfer = api.upload(upload, {

@@ -1,5 +1,5 @@
 /** The queue's order, and how long each dictation has to wait. */
-import type { Dictation } from "@dictation/protocol";
+import { isInQueue, type Dictation } from "@dictation/protocol";
 import type { Clock } from "../clock";
 import { logOf } from "../deliveryLog";
 import { RETRY_DELAYS_MS } from "./transitions";
@@ -12,7 +12,7 @@ const LONGEST_WAIT_MS = Math.max(LONGEST_PAUSE_MS, ...RETRY_DELAYS_MS);
 export function queueOf(dictations: readonly Dictation[]): Dictation[] {
   const queuedAt = (dictation: Dictation): number => Date.parse(logOf(dictation).queuedAt);
   return dictations
-    .filter(({ state }) => state === "queued" || state === "uploading")
+    .filter(isInQueue)
     .sort((a, b) => Number(b.priority) - Number(a.priority) || queuedAt(a) - queuedAt(b));
 }
 
