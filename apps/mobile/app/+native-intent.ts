@@ -1,1 +1,1 @@
-export { redirectSystemPath } from "@dictation/app/services/signInPage";
+export { redirectSystemPath } from "@dictation/app/services/office/signInPage";

@@ -1,5 +1,5 @@
-import { AppFrame } from "@dictation/app/components/AppFrame";
-import { currentAccount, link } from "@dictation/app/state/link";
+import { AppFrame } from "@dictation/app/components/shell/AppFrame";
+import { currentAccount, link } from "@dictation/app/state/session/link";
 import { useValue } from "@legendapp/state/react";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";

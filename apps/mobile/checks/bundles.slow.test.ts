@@ -12,7 +12,10 @@ const TEST_ONLY =
   /\.test\.\w+$|\/(phoneTests|apps\/office)\/|packages\/\w+\/testing\/|node_modules\/(@?jest|@?vitest|@testing-library)/;
 
 /** The services that differ by platform. */
-const phoneServices = readdirSync(join(APP_ROOT, "../..", SERVICES))
+const phoneServices = readdirSync(join(APP_ROOT, "../..", SERVICES), {
+  recursive: true,
+  encoding: "utf8",
+})
   .filter((name, _, names) => names.includes(name.replace(".", ".web.")))
   .map((name) => `/${SERVICES}/${name}`);
 
@@ -35,7 +38,7 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
   });
 
   test("holds every phone service and the native module's wrapper", () => {
-    const wanted = [...phoneServices, `/${SERVICES}/nativeModule.ts`];
+    const wanted = [...phoneServices, `/${SERVICES}/device/nativeModule.ts`];
     expect(wanted.filter((path) => !sources.some((source) => source.endsWith(path)))).toEqual([]);
   });
 

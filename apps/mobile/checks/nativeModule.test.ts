@@ -1,8 +1,8 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { basename, extname, join } from "node:path";
 import kotlin from "@ast-grep/lang-kotlin";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
-import { readdirSync, readFileSync } from "node:fs";
-import { basename, extname, join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { APP_ROOT, runExpo } from "./expoCli";
 
@@ -46,7 +46,7 @@ describe.each(sources)("$name", ({ language, code }) => {
 
 test("the native code defines the module and the functions that the app calls", () => {
   const wrapper = readFileSync(
-    join(APP_ROOT, "../../packages/app/src/services/nativeModule.ts"),
+    join(APP_ROOT, "../../packages/app/src/services/device/nativeModule.ts"),
     "utf8",
   );
   const name = matches(wrapper, /requireOptionalNativeModule<\w+>\("(\w+)"\)/g);

@@ -1,9 +1,9 @@
-import { SIGN_IN } from "@dictation/protocol";
-import plist from "@expo/plist";
-import { AndroidConfig, XML } from "expo/config-plugins";
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { SIGN_IN } from "@dictation/protocol";
+import plist from "@expo/plist";
+import { AndroidConfig, XML } from "expo/config-plugins";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { APP_ROOT, NODE_MODULES, runExpo } from "./expoCli";
 

@@ -1,8 +1,8 @@
 import { bytesOf, inspectM4a, wavHeader } from "@dictation/audio";
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import { createAudioPlayer } from "expo-audio";
-import { encodeAac } from "../../../packages/app/src/services/encoder";
-import { disk, lendFile } from "../../../packages/app/src/services/files";
+import { encodeAac } from "../../../packages/app/src/services/audio/encoder";
+import { disk, lendFile } from "../../../packages/app/src/services/storage/files";
 import { ownModule, signal, storage } from "./fakes";
 
 const JOB = {
@@ -40,7 +40,7 @@ test("a build without the native module says how to make one with it", async () 
   jest.resetModules();
   jest.doMock("expo", () => ({ requireOptionalNativeModule: () => null }));
   const { nativeModule } = jest.requireActual<{ nativeModule: () => unknown }>(
-    "../../../packages/app/src/services/nativeModule",
+    "../../../packages/app/src/services/device/nativeModule",
   );
   jest.dontMock("expo");
   expect(nativeModule).toThrow("expo run:ios");

@@ -1,13 +1,13 @@
-import { afterEach, expect, test } from "@jest/globals";
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { afterEach, expect, test } from "@jest/globals";
 import {
   adoptFile,
   claimStorage,
   discardFile,
   disk,
   lendFile,
-} from "../../../packages/app/src/services/files";
+} from "../../../packages/app/src/services/storage/files";
 import { isIos, openHandles, ownModule, pathOf, storage, uriOf } from "./fakes";
 
 function cachedPhoto(folder: string): string {

@@ -1,7 +1,7 @@
 import type { Capture } from "@dictation/audio";
 import { expect, jest, test } from "@jest/globals";
-import { fileAt } from "../../../packages/app/src/services/dataFolder";
-import { microphone, microphoneAllowed } from "../../../packages/app/src/services/microphone";
+import { microphone, microphoneAllowed } from "../../../packages/app/src/services/audio/microphone";
+import { fileAt } from "../../../packages/app/src/services/storage/dataFolder";
 import { pass, settle } from "./clock";
 import { audioSystem, isIos, mic, ownModule, readWav, signal, storage } from "./fakes";
 

@@ -1,8 +1,8 @@
-import { SCRATCH_FOLDER } from "@dictation/protocol";
-import { expect, test } from "@jest/globals";
 import { existsSync, readFileSync } from "node:fs";
-import { disk } from "../../../packages/app/src/services/files";
-import { shareText } from "../../../packages/app/src/services/share";
+import { SCRATCH_FOLDER } from "@dictation/storage";
+import { expect, test } from "@jest/globals";
+import { shareText } from "../../../packages/app/src/services/device/share";
+import { disk } from "../../../packages/app/src/services/storage/files";
 import { sharedFiles } from "./fakes";
 
 test("each memo gets a text file of its own, which a slow reader still finds", async () => {

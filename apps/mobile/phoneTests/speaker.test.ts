@@ -1,9 +1,9 @@
 import type { SpeakerQueue } from "@dictation/audio";
-import { SCRATCH_FOLDER } from "@dictation/protocol";
+import { SCRATCH_FOLDER } from "@dictation/storage";
 import { afterEach, expect, jest, test } from "@jest/globals";
-import { disk } from "../../../packages/app/src/services/files";
-import { microphone } from "../../../packages/app/src/services/microphone";
-import { speaker } from "../../../packages/app/src/services/speaker";
+import { microphone } from "../../../packages/app/src/services/audio/microphone";
+import { speaker } from "../../../packages/app/src/services/audio/speaker";
+import { disk } from "../../../packages/app/src/services/storage/files";
 import { pass, settle } from "./clock";
 import { audioSystem, loudspeaker, signal, storage } from "./fakes";
 

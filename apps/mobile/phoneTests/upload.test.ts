@@ -1,5 +1,3 @@
-import type { FileRequest, SendFile } from "@dictation/delivery";
-import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { execFileSync } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
@@ -7,8 +5,10 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import { createServer, type Server } from "node:https";
 import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
-import { disk } from "../../../packages/app/src/services/files";
-import { sendFile } from "../../../packages/app/src/services/upload";
+import type { FileRequest, SendFile } from "@dictation/delivery";
+import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
+import { sendFile } from "../../../packages/app/src/services/office/upload";
+import { disk } from "../../../packages/app/src/services/storage/files";
 import { trustStore } from "./fakes";
 
 const BODY = randomBytes(300_000);

@@ -5,6 +5,7 @@ import { urlToHttpOptions } from "node:url";
 import { createApp } from "./app";
 import { listen } from "./httpsServer";
 import type { Office } from "./office";
+import type { OfficeOptions } from "./options";
 import { RecognitionQueue } from "./recognition/queue";
 import { createProvider } from "./signIn/provider";
 import {
@@ -17,7 +18,6 @@ import { DictationStore } from "./storage/dictationStore";
 import { makeFolder } from "./storage/durable";
 import { loadSecrets } from "./storage/secrets";
 import { openTokenStore } from "./storage/tokenStore";
-import type { OfficeOptions } from "./options";
 
 export interface RunningOffice extends Office {
   port: number;

@@ -1,4 +1,4 @@
-import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { expect, onTestFinished, vi } from "vitest";
 import { Recorder, Recording } from "../src";
 import { FakeMicrophone, FakeSpeaker } from "./fakeDevices";

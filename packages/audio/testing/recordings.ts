@@ -1,8 +1,8 @@
 /** Makes and reads recordings without a microphone or a speaker. */
 import { bytesOf, wavHeader, type Recording } from "../src";
-import type { Placement } from "../src/editList";
-import { render } from "../src/render";
-import { takePath } from "../src/takeFiles";
+import type { Placement } from "../src/edit/editList";
+import { render } from "../src/playback/render";
+import { takePath } from "../src/takes/takeFiles";
 
 export async function addTake(
   recording: Recording,

@@ -1,4 +1,4 @@
-import type { Dictation } from "@dictation/protocol";
+import type { Dictation } from "./dictation";
 
 /** One account's dictations. The app implements it. */
 export interface DictationStore {

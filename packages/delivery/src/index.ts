@@ -1,6 +1,7 @@
-export { checkSend, type SendCheck } from "./checkSend";
+export { checkSend, type SendCheck } from "./outbox/checkSend";
 export { type Clock, systemClock } from "./clock";
-export type { Activity, Conditions } from "./conditions";
+export type { Activity, Conditions } from "./deviceState";
+export * from "./dictation";
 export type { DictationStore } from "./dictationStore";
 export { discoverOffice, type OfficeAddress, officeAddressSchema } from "./office/discovery";
 export type { Fetch } from "./office/exchange";

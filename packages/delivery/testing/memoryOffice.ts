@@ -1,7 +1,6 @@
 /** An office that keeps its records in memory. The contract suite holds it to the real one. */
 import { createHash } from "node:crypto";
 import {
-  type Disk,
   type OfficeState,
   type PairReply,
   type Receipt,
@@ -9,6 +8,7 @@ import {
   supportsSelfCorrection,
   type UploadMetadata,
 } from "@dictation/protocol";
+import type { Disk } from "@dictation/storage";
 import { type OfficeApi, OfficeError, type Upload } from "../src";
 import { damagedAudio } from "../src/office/multipartBody";
 import { signInRefused } from "../src/office/officeError";

@@ -1,5 +1,7 @@
-import { type Dictation, dictationSchema, type Disk, takingTurns } from "@dictation/protocol";
+import { takingTurns } from "@dictation/protocol";
+import type { Disk } from "@dictation/storage";
 import type { DictationStore } from "../src";
+import { type Dictation, dictationSchema } from "../src/dictation";
 
 export class MemoryStore implements DictationStore {
   records = new Map<string, Dictation>();

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { ClientRequest, IncomingMessage } from "node:http";
 import { request } from "node:https";
 import { text } from "node:stream/consumers";
-import type { Disk } from "@dictation/protocol";
+import type { Disk } from "@dictation/storage";
 import type { SendFile } from "../src";
 
 const CHUNK_BYTES = 128 * 1024;

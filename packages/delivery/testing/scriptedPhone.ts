@@ -1,6 +1,6 @@
 /** The real tokens, HTTP client and outbox, on a scripted network and vitest's fake timers. */
-import type { Dictation, UploadMetadata } from "@dictation/protocol";
-import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import type { UploadMetadata } from "@dictation/protocol";
+import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { onTestFinished, vi } from "vitest";
 import {
   type Activity,
@@ -13,8 +13,9 @@ import {
   systemClock,
   Tokens,
 } from "../src";
+import type { Dictation } from "../src/dictation";
+import { MemoryVault } from "./memorySecretStore";
 import { MemoryStore } from "./memoryStore";
-import { MemoryVault } from "./memoryVault";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "./samples";
 import { authorizationOf, json, OFFICE, ScriptedWire } from "./scriptedWire";
 

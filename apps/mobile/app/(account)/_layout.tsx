@@ -1,5 +1,5 @@
-import { AccountFrame } from "@dictation/app/components/AccountFrame";
-import { closeButton, useHeaderOptions } from "@dictation/app/components/Header";
+import { AccountFrame } from "@dictation/app/components/shell/AccountFrame";
+import { closeButton, useHeaderOptions } from "@dictation/app/components/shell/Header";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 

@@ -1,7 +1,7 @@
+import { readFileSync, rmSync } from "node:fs";
 import { lightColors } from "@dictation/app/ui/palette";
 import { expect, test } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native/pure";
-import { readFileSync, rmSync } from "node:fs";
 import { processColor } from "react-native";
 import {
   browser,

@@ -1,10 +1,10 @@
+import { createHash } from "node:crypto";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
 import { aacFile } from "@dictation/office/testing/aacFile";
 import { expect, test } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native/pure";
-import { createHash } from "node:crypto";
-import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
 import { keychain, storage } from "../fakes";
 import { launch, quit, until } from "./support/app";
 import { link, onlyArrivalAt } from "./support/author";

@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
-import { Button } from "../components/Button";
-import { Note } from "../components/Note";
-import { Welcome } from "../components/Welcome";
+import { Welcome } from "../components/shell/Welcome";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
 
 export default function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (

@@ -1,17 +1,17 @@
-import { checkSend } from "@dictation/delivery";
-import { LIMITS, VOCABULARY_NAMES, type Dictation, type Vocabulary } from "@dictation/protocol";
+import { checkSend, type Dictation } from "@dictation/delivery";
+import { LIMITS, VOCABULARY_NAMES, type Vocabulary } from "@dictation/protocol";
 import type { ReactNode } from "react";
-import { BarcodeField } from "../components/BarcodeField";
-import { Choice } from "../components/Choice";
-import { SavingField } from "../components/Field";
-import { Group, SwitchRow } from "../components/Group";
-import { LeaveTo } from "../components/LeaveTo";
-import { Page } from "../components/Page";
-import { PhotoEditor } from "../components/Photos";
-import { useLinked, useRouteDictation } from "../state/hooks";
-import { reportProblem } from "../state/problems";
-import { useNow } from "../state/useNow";
+import { BarcodeField } from "../components/details/BarcodeField";
+import { PhotoEditor } from "../components/details/Photos";
+import { LeaveTo } from "../components/shell/LeaveTo";
+import { useLinked, useRouteDictation } from "../hooks/useAccount";
+import { useNow } from "../hooks/useNow";
+import { reportProblem } from "../state/session/problems";
+import { Choice } from "../ui/Choice";
+import { SavingField } from "../ui/Field";
 import { recipientName } from "../ui/format";
+import { Group, SwitchRow } from "../ui/Group";
+import { Page } from "../ui/Page";
 
 export default function Details(): ReactNode {
   const draft = useRouteDictation();

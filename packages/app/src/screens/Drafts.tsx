@@ -1,10 +1,10 @@
 import { Stack, router } from "expo-router";
 import type { ReactNode } from "react";
-import { CardList } from "../components/CardList";
-import { DraftRow } from "../components/DraftRow";
-import { HeaderAction } from "../components/Header";
-import { Empty } from "../components/Layout";
-import { useListIds } from "../state/hooks";
+import { DraftRow } from "../components/lists/DraftRow";
+import { HeaderAction } from "../components/shell/Header";
+import { useListIds } from "../hooks/useAccount";
+import { CardList } from "../ui/CardList";
+import { Empty } from "../ui/Layout";
 
 const HEADER = {
   headerRight: (): ReactNode => (

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { Button } from "../components/Button";
-import { Card, Empty } from "../components/Layout";
+import { SentList } from "../components/lists/SentList";
 import { MemoRecorder } from "../components/recorder/MemoRecorder";
-import { SentList } from "../components/SentList";
-import { Txt } from "../components/Txt";
-import { useLinked } from "../state/hooks";
+import { useLinked } from "../hooks/useAccount";
+import { Button } from "../ui/Button";
+import { Card, Empty } from "../ui/Layout";
+import { Txt } from "../ui/Txt";
 
 export default function Memos(): ReactNode {
   const { serverVersion } = useLinked().pairing.profile;

@@ -1,19 +1,19 @@
-import type { Dictation } from "@dictation/protocol";
+import type { Dictation } from "@dictation/delivery";
 import { Stack, router, useFocusEffect } from "expo-router";
 import { useCallback, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { MicrophoneDenied } from "../components/Denied";
-import { HeaderAction } from "../components/Header";
-import { LeaveTo } from "../components/LeaveTo";
 import { DraftBar } from "../components/recorder/DraftBar";
 import { CutKeys, ModeKeys, TrialKeys } from "../components/recorder/EditKeys";
 import { KeyCard } from "../components/recorder/Key";
 import { Readout, RecorderNotice } from "../components/recorder/Readout";
 import { MainKeys, StepKeys } from "../components/recorder/TransportKeys";
 import { WaveCard } from "../components/recorder/WaveCard";
-import { useRouteDictation } from "../state/hooks";
-import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../state/useRecorder";
+import { MicrophoneDenied } from "../components/shell/Denied";
+import { HeaderAction } from "../components/shell/Header";
+import { LeaveTo } from "../components/shell/LeaveTo";
+import { useRouteDictation } from "../hooks/useAccount";
+import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../hooks/useRecorder";
 import { titleOf } from "../ui/format";
 
 export default function Recorder(): ReactNode {

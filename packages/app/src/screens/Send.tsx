@@ -1,17 +1,16 @@
-import { checkSend } from "@dictation/delivery";
-import { isInQueue, type Dictation } from "@dictation/protocol";
+import { checkSend, isInQueue, type Dictation } from "@dictation/delivery";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Button } from "../components/Button";
-import { DeliveryStatus } from "../components/DeliveryStatus";
-import { LeaveTo } from "../components/LeaveTo";
-import { Note } from "../components/Note";
-import { Page } from "../components/Page";
-import { Summary } from "../components/Summary";
-import { sendDraft } from "../state/drafts";
-import { useActivity, useLinked, useRouteDictation } from "../state/hooks";
-import { useNow } from "../state/useNow";
-import { useTask } from "../state/useTask";
+import { DeliveryStatus } from "../components/sent/DeliveryStatus";
+import { Summary } from "../components/sent/Summary";
+import { LeaveTo } from "../components/shell/LeaveTo";
+import { useActivity, useLinked, useRouteDictation } from "../hooks/useAccount";
+import { useNow } from "../hooks/useNow";
+import { useTask } from "../hooks/useTask";
+import { sendDraft } from "../state/dictations/draftActions";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
+import { Page } from "../ui/Page";
 
 export default function Send(): ReactNode {
   const dictation = useRouteDictation();

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Empty } from "../components/Layout";
-import { SentList } from "../components/SentList";
+import { SentList } from "../components/lists/SentList";
+import { Empty } from "../ui/Layout";
 
 export default function Sent(): ReactNode {
   return (

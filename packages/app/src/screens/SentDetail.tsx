@@ -1,23 +1,22 @@
-import { canReturnToDrafts } from "@dictation/delivery";
-import type { Dictation } from "@dictation/protocol";
+import { canReturnToDrafts, type Dictation } from "@dictation/delivery";
 import { useValue } from "@legendapp/state/react";
 import { Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { Button } from "../components/Button";
-import { confirm } from "../components/Confirm";
-import { DeliveryStatus } from "../components/DeliveryStatus";
-import { FactRow, Group } from "../components/Group";
-import { Card, Labelled } from "../components/Layout";
-import { LeaveTo } from "../components/LeaveTo";
-import { Page } from "../components/Page";
-import { RecognizedText } from "../components/RecognizedText";
-import { SentAudio } from "../components/SentAudio";
-import { Summary } from "../components/Summary";
-import { useAccount, useRouteDictation } from "../state/hooks";
-import { deleteDictation } from "../state/recordings";
-import { STATES } from "../state/statusRules";
-import { useTask } from "../state/useTask";
+import { DeliveryStatus } from "../components/sent/DeliveryStatus";
+import { RecognizedText } from "../components/sent/RecognizedText";
+import { SentAudio } from "../components/sent/SentAudio";
+import { Summary } from "../components/sent/Summary";
+import { LeaveTo } from "../components/shell/LeaveTo";
+import { useAccount, useRouteDictation } from "../hooks/useAccount";
+import { useTask } from "../hooks/useTask";
+import { deleteDictation } from "../state/recorder/recordings";
+import { STATES } from "../state/sending/statusWording";
+import { Button } from "../ui/Button";
+import { confirm } from "../ui/Confirm";
 import { dateAndTime } from "../ui/format";
+import { FactRow, Group } from "../ui/Group";
+import { Card, Labelled } from "../ui/Layout";
+import { Page } from "../ui/Page";
 
 /** A dictation or memo after Send. Nothing that went to the office can be changed here. */
 export default function SentDetail(): ReactNode {

@@ -1,16 +1,16 @@
 import { serverAddressSchema } from "@dictation/protocol";
 import { useValue } from "@legendapp/state/react";
 import { useState, type ReactNode } from "react";
-import { Button } from "../components/Button";
-import { Field } from "../components/Field";
-import { Note } from "../components/Note";
-import { Scanner } from "../components/Scanner";
-import { Txt } from "../components/Txt";
-import { Welcome } from "../components/Welcome";
-import { host } from "../services/host";
-import { chooseOffice, link, linkProblem$ } from "../state/link";
-import { useTask } from "../state/useTask";
+import { Scanner } from "../components/shell/Scanner";
+import { Welcome } from "../components/shell/Welcome";
+import { useTask } from "../hooks/useTask";
+import { host } from "../services/device/platformInfo";
+import { chooseOffice, link, linkProblem$ } from "../state/session/link";
+import { Button } from "../ui/Button";
+import { Field } from "../ui/Field";
 import { officeName } from "../ui/format";
+import { Note } from "../ui/Note";
+import { Txt } from "../ui/Txt";
 
 export default function ServerLink(): ReactNode {
   const [typed, setTyped] = useState(() => link.get().office?.serverUrl ?? host.suggestedAddress);

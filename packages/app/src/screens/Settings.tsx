@@ -1,18 +1,18 @@
-import Constants from "expo-constants";
 import { useValue } from "@legendapp/state/react";
+import Constants from "expo-constants";
 import { useState, type ReactNode } from "react";
-import { confirm } from "../components/Confirm";
-import { ActionRow, FactRow, Group, SwitchRow } from "../components/Group";
-import { Labelled } from "../components/Layout";
-import { Page } from "../components/Page";
 import { MODES } from "../components/recorder/wording";
-import { Segments } from "../components/Segments";
-import { useLinked } from "../state/hooks";
-import { refreshPairing, signOut, unlink } from "../state/link";
-import { reportProblem } from "../state/problems";
-import { settings, type Settings as Values } from "../state/settings";
-import { useTask } from "../state/useTask";
+import { useLinked } from "../hooks/useAccount";
+import { useTask } from "../hooks/useTask";
+import { refreshPairing, signOut, unlink } from "../state/session/link";
+import { reportProblem } from "../state/session/problems";
+import { settings, type Settings as Values } from "../state/session/settings";
+import { confirm } from "../ui/Confirm";
 import { counted, dateAndTime, officeName } from "../ui/format";
+import { ActionRow, FactRow, Group, SwitchRow } from "../ui/Group";
+import { Labelled } from "../ui/Layout";
+import { Page } from "../ui/Page";
+import { Segments } from "../ui/Segments";
 
 const QUALITIES = [
   { value: "standard", label: "Standard" },

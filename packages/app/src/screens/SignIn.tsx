@@ -1,11 +1,11 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";
-import { Button } from "../components/Button";
-import { Note } from "../components/Note";
-import { Welcome } from "../components/Welcome";
-import { changeAddress, link, linkProblem$, signIn } from "../state/link";
-import { useTask } from "../state/useTask";
+import { Welcome } from "../components/shell/Welcome";
+import { useTask } from "../hooks/useTask";
+import { changeAddress, link, linkProblem$, signIn } from "../state/session/link";
+import { Button } from "../ui/Button";
 import { officeName } from "../ui/format";
+import { Note } from "../ui/Note";
 
 export default function SignIn(): ReactNode {
   const office = useValue(() => link.get().office);

@@ -3,16 +3,16 @@ import { Stack, router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { refreshButton } from "../components/Header";
-import { Card } from "../components/Layout";
-import { Tap } from "../components/Tap";
-import { Txt } from "../components/Txt";
-import type { DraftSource } from "../state/draftRules";
-import { createDraft } from "../state/drafts";
-import { useLinked } from "../state/hooks";
-import { refreshPairing } from "../state/link";
-import { useTask } from "../state/useTask";
+import { refreshButton } from "../components/shell/Header";
+import { useLinked } from "../hooks/useAccount";
+import { useTask } from "../hooks/useTask";
+import { createDraft } from "../state/dictations/draftActions";
+import type { DraftSource } from "../state/dictations/emptyDraft";
+import { refreshPairing } from "../state/session/link";
 import { recipientName } from "../ui/format";
+import { Card } from "../ui/Layout";
+import { Tap } from "../ui/Tap";
+import { Txt } from "../ui/Txt";
 
 export default function TemplatePicker(): ReactNode {
   const {

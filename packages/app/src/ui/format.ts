@@ -1,4 +1,5 @@
-import { minutesAndSeconds, type Dictation, type Recipient } from "@dictation/protocol";
+import type { Dictation } from "@dictation/delivery";
+import { minutesAndSeconds, type Recipient } from "@dictation/protocol";
 import { format } from "date-fns/format";
 
 /** `m:ss.t` */

@@ -1,4 +1,5 @@
-import { type Disk, type Receipt, SCRATCH_FOLDER } from "@dictation/protocol";
+import type { Receipt } from "@dictation/protocol";
+import { type Disk, SCRATCH_FOLDER } from "@dictation/storage";
 import type { SendFile } from "../platform";
 import { exchange, type Network, orAbort, type Reply } from "./exchange";
 import { contentTypeOf, damagedAudio, writeBody } from "./multipartBody";

@@ -1,8 +1,8 @@
 /** The contract that every `OfficeApi` keeps. */
 import { aacFile } from "@dictation/office/testing/aacFile";
 import { startTestOffice } from "@dictation/office/testing/testOffice";
-import { type Attachment, type Dictation, SCRATCH_FOLDER } from "@dictation/protocol";
-import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import { SCRATCH_FOLDER } from "@dictation/storage";
+import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import {
   discoverOffice,
@@ -15,9 +15,10 @@ import {
   type UploadWatch,
 } from "..";
 import { MemoryOffice } from "../../testing/memoryOffice";
-import { MemoryVault } from "../../testing/memoryVault";
+import { MemoryVault } from "../../testing/memorySecretStore";
 import { nodeSendFile } from "../../testing/nodeSendFile";
 import { nextId, sampleDraft, writeAudio } from "../../testing/samples";
+import type { Attachment, Dictation } from "../dictation";
 
 interface Subject {
   signIn(userName: string): Promise<OfficeApi>;

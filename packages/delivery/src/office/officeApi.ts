@@ -1,11 +1,11 @@
 import {
-  type Dictation,
   type PairReply,
   type Receipt,
   type StatusReply,
   type UploadMetadata,
   uploadMetadataSchema,
 } from "@dictation/protocol";
+import type { Dictation } from "../dictation";
 import { OfficeError } from "./officeError";
 
 /** One author's view of an office. Calls reject with an `OfficeError`, or with their signal's reason. */

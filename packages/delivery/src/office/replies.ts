@@ -9,8 +9,8 @@ import {
   type StatusReply,
   statusReplySchema,
   type UploadMetadata,
-  parseJson,
 } from "@dictation/protocol";
+import { parseJson } from "@dictation/storage";
 import { type Reply, successOf } from "./exchange";
 import { OfficeError, strangeAnswer } from "./officeError";
 

@@ -1,5 +1,6 @@
 /** The phone's one sign-in, as the vault holds it. */
-import { type InTurn, takingTurns, parseJson } from "@dictation/protocol";
+import { type InTurn, takingTurns } from "@dictation/protocol";
+import { parseJson } from "@dictation/storage";
 import { z } from "zod";
 import type { Vault } from "../platform";
 import { OfficeError, signInRefused } from "./officeError";

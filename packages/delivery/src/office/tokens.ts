@@ -1,5 +1,5 @@
 /** Gets an office's tokens and keeps them fresh. */
-import { parseJson } from "@dictation/protocol";
+import { parseJson } from "@dictation/storage";
 import { z } from "zod";
 import type { Authorization, Vault } from "../platform";
 import { type OfficeAddress, officeAddressSchema } from "./discovery";

@@ -1,9 +1,9 @@
-/** What becomes of a dictation when an attempt goes wrong. */
-import type { Dictation } from "@dictation/protocol";
 import { expect, test } from "vitest";
 import { nextId, RECIPIENTS } from "../../testing/samples";
 import { pass, signedInPhone } from "../../testing/scriptedPhone";
 import { delay, json, LOGIN_PAGE, silence } from "../../testing/scriptedWire";
+/** What becomes of a dictation when an attempt goes wrong. */
+import type { Dictation } from "../dictation";
 import { canReturnToDrafts } from "./transitions";
 
 const TOO_LARGE = json(413, { error: "too_large", message: "The upload is too large." });

@@ -1,7 +1,8 @@
 /** One step for one dictation: a probe of the office, then either the encoding or the upload. */
-import { messageOf, usableCodecs, type Dictation } from "@dictation/protocol";
+import { messageOf, usableCodecs } from "@dictation/protocol";
 import type { Clock } from "../clock";
-import { type Conditions, networkBar } from "../conditions";
+import { type Conditions, networkBar } from "../deviceState";
+import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 import { type OfficeApi, uploadOf } from "../office/officeApi";
 import { OfficeError, signInRefused } from "../office/officeError";

@@ -1,7 +1,8 @@
 /** Delivers one author's queued dictations, one at a time. */
-import { type Dictation, type Recipient, type InTurn, takingTurns } from "@dictation/protocol";
+import { type Recipient, type InTurn, takingTurns } from "@dictation/protocol";
 import type { CancelTimer } from "../clock";
-import { type Activity, type Conditions, isFreshChance, networkBar } from "../conditions";
+import { type Activity, type Conditions, isFreshChance, networkBar } from "../deviceState";
+import type { Dictation } from "../dictation";
 import { Attempt, type AttemptOptions, type Outcome } from "./attempt";
 import { queueOf, Schedule } from "./schedule";
 import { frozen, interrupted, retried, thawed } from "./transitions";

@@ -1,9 +1,10 @@
 /** Every change that the outbox makes to a record, as pure functions. */
-import type { Dictation, DictationState, Recipient } from "@dictation/protocol";
-import { checkSend, hasOwnTitle } from "../checkSend";
+import type { Recipient } from "@dictation/protocol";
 import { timestamp } from "../clock";
 import { logOf, newLog, withLog } from "../deliveryLog";
+import type { Dictation, DictationState } from "../dictation";
 import type { OfficeError } from "../office/officeError";
+import { checkSend, hasOwnTitle } from "./checkSend";
 
 export const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 

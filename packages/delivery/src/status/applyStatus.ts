@@ -1,12 +1,8 @@
 /** Writes what the office says of a dictation into the store. */
-import {
-  type Dictation,
-  type DictationState,
-  officeStateSchema,
-  type StatusReply,
-} from "@dictation/protocol";
+import { officeStateSchema, type StatusReply } from "@dictation/protocol";
 import { timestamp } from "../clock";
 import { logOf, withLog } from "../deliveryLog";
+import type { Dictation, DictationState } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 
 export async function applyStatus(

@@ -1,6 +1,6 @@
-/** Removes a dictation's audio 30 days after the app first saw it done. */
-import type { Dictation } from "@dictation/protocol";
 import { millisecondsInDay } from "date-fns/constants";
+/** Removes a dictation's audio 30 days after the app first saw it done. */
+import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 
 const KEEP_MS = 30 * millisecondsInDay;

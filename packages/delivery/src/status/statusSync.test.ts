@@ -1,5 +1,4 @@
-import type { Dictation } from "@dictation/protocol";
-import { MemoryDisk } from "@dictation/protocol/testing/memoryDisk";
+import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { beforeEach, expect, type Mock, test, vi } from "vitest";
 import { type OfficeApi, StatusSync, systemClock, uploadOf } from "..";
 import { MemoryOffice } from "../../testing/memoryOffice";
@@ -7,6 +6,7 @@ import { MemoryStore } from "../../testing/memoryStore";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
 import { fakeTime, pass } from "../../testing/scriptedPhone";
 import { silence } from "../../testing/scriptedWire";
+import type { Dictation } from "../dictation";
 import { noAnswer, signInRefused } from "../office/officeError";
 import { acknowledged, frozen } from "../outbox/transitions";
 

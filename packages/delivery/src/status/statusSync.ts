@@ -2,7 +2,7 @@
 import { type InTurn, takingTurns } from "@dictation/protocol";
 import { millisecondsInHour } from "date-fns/constants";
 import type { CancelTimer, Clock } from "../clock";
-import { type Conditions, isFreshChance } from "../conditions";
+import { type Conditions, isFreshChance } from "../deviceState";
 import type { DictationStore } from "../dictationStore";
 import type { OfficeApi } from "../office/officeApi";
 import { isOfficeError, noAnswer, OfficeError } from "../office/officeError";

@@ -1,1 +1,1 @@
-export { TabBar as default } from "@dictation/app/components/TabLayouts";
+export { TabBar as default } from "@dictation/app/components/shell/TabLayouts";

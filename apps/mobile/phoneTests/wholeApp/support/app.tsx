@@ -1,10 +1,10 @@
+import { readdirSync } from "node:fs";
+import { join, sep } from "node:path";
+import { format } from "node:util";
 /** Runs the real routes on the fake phone. Its clock moves only when a test lets time pass. */
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
 import { act, render, screen } from "@testing-library/react-native/pure";
 import { ExpoRoot } from "expo-router";
-import { readdirSync } from "node:fs";
-import { join, sep } from "node:path";
-import { format } from "node:util";
 import type { ComponentProps } from "react";
 import { network, system } from "../../fakes";
 
@@ -17,6 +17,7 @@ const LIBRARIES = [
   "@dictation/audio",
   "@dictation/delivery",
   "@dictation/protocol",
+  "@dictation/storage",
   "@expo/vector-icons/MaterialCommunityIcons",
   "@legendapp/list/react-native",
   "@react-native-picker/picker",

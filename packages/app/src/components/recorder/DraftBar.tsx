@@ -1,13 +1,13 @@
-import type { Dictation } from "@dictation/protocol";
+import type { Dictation } from "@dictation/delivery";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useAccount, useRecipientName } from "../../state/hooks";
-import { reportProblem } from "../../state/problems";
-import { Icon, type IconName } from "../Icon";
-import { Line } from "../Layout";
-import { TIGHT_TEXT, Txt } from "../Txt";
+import { useAccount, useRecipientName } from "../../hooks/useAccount";
+import { reportProblem } from "../../state/session/problems";
+import { Icon, type IconName } from "../../ui/Icon";
+import { Line } from "../../ui/Layout";
+import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 import { Key } from "./Key";
 
 /** Whom the dictation is for and about, with the way to its details and its priority. */

@@ -3,9 +3,9 @@ import { NO_MARKS, markedRange } from "@dictation/audio";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
-import { confirm } from "../Confirm";
-import { Segments } from "../Segments";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
+import { confirm } from "../../ui/Confirm";
+import { Segments } from "../../ui/Segments";
 import { CommandKey, Key, KeyRow, useIsEmpty } from "./Key";
 import { MODES } from "./wording";
 

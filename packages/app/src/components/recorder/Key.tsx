@@ -3,11 +3,11 @@ import type { Command } from "@dictation/audio";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
+import { Icon, type IconName } from "../../ui/Icon";
 import type { Colors } from "../../ui/palette";
-import { Icon, type IconName } from "../Icon";
-import { Tap, type TapProps } from "../Tap";
-import { TIGHT_TEXT, Txt } from "../Txt";
+import { Tap, type TapProps } from "../../ui/Tap";
+import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 
 export interface KeyProps extends TapProps {
   label: string;

@@ -3,8 +3,8 @@ import { useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorder } from "../../state/useRecorder";
-import { Icon } from "../Icon";
+import { useRecorder } from "../../hooks/useRecorder";
+import { Icon } from "../../ui/Icon";
 import { useDrag, sliderProps } from "./gestures";
 import { BAR_PITCH, xOf, type Viewport } from "./waveShapes";
 

@@ -1,15 +1,15 @@
 import { useEffect, type ReactNode } from "react";
-import { ensureMemoDraft, sendDraft } from "../../state/drafts";
-import { useAccount, useListIds } from "../../state/hooks";
-import { reportProblem } from "../../state/problems";
+import { useAccount, useListIds } from "../../hooks/useAccount";
 import {
   RecorderContext,
   useMicrophoneDenied,
   useOpenRecorder,
   useRecorder,
-} from "../../state/useRecorder";
-import { useTask } from "../../state/useTask";
-import { MicrophoneDenied } from "../Denied";
+} from "../../hooks/useRecorder";
+import { useTask } from "../../hooks/useTask";
+import { ensureMemoDraft, sendDraft } from "../../state/dictations/draftActions";
+import { reportProblem } from "../../state/session/problems";
+import { MicrophoneDenied } from "../shell/Denied";
 import { DeleteKey, ModeKeys } from "./EditKeys";
 import { Key, KeyCard, KeyRow, useIsEmpty } from "./Key";
 import { Overview } from "./Overview";

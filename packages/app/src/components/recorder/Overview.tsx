@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Rect } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
 import { useDrag, useSize } from "./gestures";
 import { WavePicture } from "./WavePicture";
 import { BAR_PITCH, spanOf } from "./waveShapes";

@@ -1,14 +1,14 @@
 /** What the recorder says about itself: the counter, what it is doing, and why it stopped. */
 import { barHeight, type RecorderView } from "@dictation/audio";
-import type { Dictation } from "@dictation/protocol";
+import type { Dictation } from "@dictation/delivery";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
 import { counterTime } from "../../ui/format";
-import { Meter } from "../Meter";
-import { Note } from "../Note";
-import { TIGHT_TEXT, Txt } from "../Txt";
+import { Meter } from "../../ui/Meter";
+import { Note } from "../../ui/Note";
+import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 import { MODES, noticeText } from "./wording";
 
 const LEVEL_SECONDS = 0.1;

@@ -2,8 +2,8 @@
 import type { Direction } from "@dictation/audio";
 import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";
-import { settings } from "../../state/settings";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
+import { settings } from "../../state/session/settings";
 import { CommandKey, Key, KeyRow, type KeyProps } from "./Key";
 import { MODES } from "./wording";
 

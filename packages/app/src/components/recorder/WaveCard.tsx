@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorderView } from "../../state/useRecorder";
-import { IconButton } from "../Button";
-import { Txt } from "../Txt";
+import { useRecorderView } from "../../hooks/useRecorder";
+import { IconButton } from "../../ui/Button";
+import { Txt } from "../../ui/Txt";
 import { useSize } from "./gestures";
 import { Overview } from "./Overview";
 import { Waveform } from "./Waveform";

@@ -3,7 +3,7 @@ import { Platform, View } from "react-native";
 import { GestureDetector, useCompetingGestures } from "react-native-gesture-handler";
 import { Text as SvgText } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../state/useRecorder";
+import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
 import { counterTime } from "../../ui/format";
 import { useDrag, usePinch, sliderProps } from "./gestures";
 import { MarkGrip } from "./MarkGrip";

@@ -1,5 +1,6 @@
 import type { Notice } from "@dictation/audio";
-import { LIMITS, type Dictation } from "@dictation/protocol";
+import type { Dictation } from "@dictation/delivery";
+import { LIMITS } from "@dictation/protocol";
 
 export const MODES = {
   insert: { value: "insert", label: "Insert", doing: "Inserting", tone: "accent" },

@@ -1,3 +1,3 @@
-import { tabStack } from "@dictation/app/components/TabLayouts";
+import { tabStack } from "@dictation/app/components/shell/TabLayouts";
 
 export default tabStack("Drafts");

@@ -1,0 +1,20 @@
+import type { SendFile } from "@dictation/delivery";
+import { UploadType } from "expo-file-system";
+import { fileAt } from "../storage/dataFolder";
+
+export const sendFile: SendFile = ({ url, headers, path, signal, onProgress }) =>
+  new Promise((resolve, reject) => {
+    // The native task forgets a cancel that overtakes its start, and offline iOS would then wait for days.
+    signal.addEventListener("abort", () => reject(new Error("The upload was aborted.")));
+    fileAt(path)
+      .upload(url, {
+        httpMethod: "POST",
+        uploadType: UploadType.BINARY_CONTENT,
+        // On iOS the transfer then goes on after the author has pocketed the phone.
+        sessionType: "background",
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent, totalBytes),
+      })
+      .then(({ status, body }) => resolve({ status, body }), reject);
+  });

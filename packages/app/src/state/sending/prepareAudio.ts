@@ -1,0 +1,50 @@
+/** From edit list to the file that the office gets. Only what the list holds is rendered. */
+import { RESERVE_BYTES, byteOffsetOf, inspectM4a, renderWav } from "@dictation/audio";
+import type { PrepareAudio } from "@dictation/delivery";
+import { usableCodecs, messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
+import { SCRATCH_FOLDER } from "@dictation/storage";
+import { encodeAac } from "../../services/audio/encoder";
+import { disk } from "../../services/storage/files";
+import type { Library } from "../dictations/dictations";
+import { withRecording } from "../recorder/recordings";
+
+/** The encoder reports no progress, so rendering fills only this much of the bar. */
+const RENDER_SHARE = 0.5;
+const NO_ROOM =
+  "There is not enough free storage to prepare this dictation. Free some, then retry.";
+
+export function audioPreparer(library: Library): PrepareAudio {
+  return ({ id, quality }, { codecs, signal, onProgress }) =>
+    withRecording(library, id, async ({ place, history, length }) => {
+      const { bitrate } = AUDIO_FORMATS[quality];
+      const seconds = length / place.sampleRate;
+      const wavPath = `${SCRATCH_FOLDER}/${id}.wav`;
+      const path = `${library.folderOf(id)}/audio.m4a`;
+      const lacksRoom = async (): Promise<boolean> =>
+        (await disk.freeBytes()) < byteOffsetOf(length) + (seconds * bitrate) / 8 + RESERVE_BYTES;
+
+      await Promise.all([disk.remove(path), disk.remove(wavPath)]);
+      if (await lacksRoom()) throw new Error(NO_ROOM);
+      try {
+        await renderWav(place, history.list, wavPath, {
+          signal,
+          onProgress: (fraction) => onProgress(fraction * RENDER_SHARE),
+        });
+        await encodeAac({ wavPath, outputPath: path, bitrate, codecs });
+        const { codec, durationMs } = await inspectM4a(disk, path);
+        const isWhole = Math.abs(durationMs - seconds * 1000) <= LIMITS.encoderPaddingMs;
+        if (!isWhole) throw new Error("The encoder's file is not as long as the recording.");
+        if (!usableCodecs(codecs).includes(codec))
+          throw new Error("The encoder did not write AAC.");
+        return { path, codec, sizeBytes: await disk.size(path), sha256: await disk.sha256(path) };
+      } catch (cause) {
+        await disk.remove(path);
+        throw new Error(
+          (await lacksRoom()) ? NO_ROOM : `The audio could not be prepared. ${messageOf(cause)}`,
+          { cause },
+        );
+      } finally {
+        await disk.remove(wavPath);
+      }
+    });
+}

@@ -1,0 +1,33 @@
+import { OfficeError } from "@dictation/delivery";
+import { SCRATCH_FOLDER } from "@dictation/storage";
+import { observable } from "@legendapp/state";
+import { claimStorage, disk } from "../../services/storage/files";
+import { watchConditions } from "./deviceState";
+import { currentAccount, link, refreshPairing, resumeLink } from "./link";
+import { reportProblem } from "./problems";
+import { settings } from "./settings";
+
+export const launch$ = observable<"due" | "loading" | "otherTab" | "ready" | "failed">("due");
+
+/** Runs once. Android may mount the app again in the same process. */
+export async function launch(): Promise<void> {
+  if (launch$.peek() !== "due") return;
+  launch$.set("loading");
+  try {
+    await claimStorage(() => launch$.set("otherTab"));
+    watchConditions();
+    await Promise.all([settings.load(), link.load(), disk.remove(SCRATCH_FOLDER)]);
+    await resumeLink();
+  } catch (error) {
+    reportProblem(error);
+    return launch$.set("failed");
+  }
+  launch$.set("ready");
+
+  const account = currentAccount();
+  if (!account) return;
+  await refreshPairing(account).catch((error: unknown) => {
+    // Without the office, the stored templates serve.
+    if (!(error instanceof OfficeError)) reportProblem(error);
+  });
+}

@@ -1,0 +1,3 @@
+export * from "./disk";
+export * from "./json";
+export * from "./revisions";
