@@ -1,21 +1,24 @@
 /** The phone's situation, and what the outbox reports in return. */
 import type { Connection } from "./platform";
 
-export type Conditions = { connection: Connection; wifiOnly: boolean; foreground: boolean };
+export type DeviceState = { connection: Connection; wifiOnly: boolean; foreground: boolean };
 
-export type Activity =
+export type SendProgress =
   | { kind: "preparing" | "uploading"; fraction: number }
-  | { kind: "waiting"; reason: "offline" | "wifiOnly" | "unreachable" | "vault" }
+  | { kind: "waiting"; reason: "offline" | "wifiOnly" | "unreachable" | "secretsLocked" }
   | { kind: "retrying"; at: number };
 
 /** Why nothing may be uploaded now, or null if it may. */
-export function networkBar({ connection, wifiOnly }: Conditions): "offline" | "wifiOnly" | null {
+export function uploadBlocker({
+  connection,
+  wifiOnly,
+}: DeviceState): "offline" | "wifiOnly" | null {
   if (connection === "offline") return "offline";
   return wifiOnly && connection === "cellular" ? "wifiOnly" : null;
 }
 
 /** Whether a change gives a reason to ask the office again without waiting for a timer. */
-export function isFreshChance(before: Conditions, after: Conditions): boolean {
+export function isWorthRetryingNow(before: DeviceState, after: DeviceState): boolean {
   return (
     (after.foreground && !before.foreground) ||
     after.connection !== before.connection ||

@@ -1,6 +1,6 @@
 export { checkSend, type SendCheck } from "./outbox/checkSend";
 export { type Clock, systemClock } from "./clock";
-export type { Activity, Conditions } from "./deviceState";
+export type { SendProgress, DeviceState } from "./deviceState";
 export * from "./dictation";
 export type { DictationStore } from "./dictationStore";
 export { discoverOffice, type OfficeAddress, officeAddressSchema } from "./office/discovery";

@@ -13,8 +13,8 @@ export interface FileRequest {
 export type SendFile = (request: FileRequest) => Promise<{ status: number; body: string }>;
 
 /** Secret storage. Keys hold only letters, digits, ".", "-" and "_". */
-export interface Vault {
-  /** Null if there is no such secret. Rejects while the vault cannot be read, as on a locked phone. */
+export interface SecretStore {
+  /** Null if there is no such secret. Rejects while the secret store cannot be read, as on a locked phone. */
   read(key: string): Promise<string | null>;
   write(key: string, secret: string): Promise<void>;
   remove(key: string): Promise<void>;

@@ -1,6 +1,6 @@
-import type { Vault } from "../src";
+import type { SecretStore } from "../src";
 
-export class MemoryVault implements Vault {
+export class MemorySecretStore implements SecretStore {
   secrets = new Map<string, string>();
   locked = false;
 
@@ -17,8 +17,8 @@ export class MemoryVault implements Vault {
   }
 
   /** What a relaunch would find if the app were killed now. */
-  snapshot(): MemoryVault {
-    return Object.assign(new MemoryVault(), { secrets: new Map(this.secrets) });
+  snapshot(): MemorySecretStore {
+    return Object.assign(new MemorySecretStore(), { secrets: new Map(this.secrets) });
   }
 
   private open(key: string): Map<string, string> {

@@ -1,9 +1,9 @@
 import type { PairReply } from "@dictation/protocol";
 import type { Disk } from "@dictation/storage";
-import type { Conditions } from "../src";
+import type { DeviceState } from "../src";
 import type { Dictation } from "../src/dictation";
 
-export const ONLINE: Conditions = { connection: "other", wifiOnly: false, foreground: true };
+export const ONLINE: DeviceState = { connection: "other", wifiOnly: false, foreground: true };
 export const RECIPIENTS = [{ id: "typing-pool", name: "Typing pool" }];
 
 let lastId = 0;

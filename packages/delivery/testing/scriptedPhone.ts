@@ -3,8 +3,8 @@ import type { UploadMetadata } from "@dictation/protocol";
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { onTestFinished, vi } from "vitest";
 import {
-  type Activity,
-  type Conditions,
+  type SendProgress,
+  type DeviceState,
   httpOffice,
   type OfficeApi,
   Outbox,
@@ -14,7 +14,7 @@ import {
   Tokens,
 } from "../src";
 import type { Dictation } from "../src/dictation";
-import { MemoryVault } from "./memorySecretStore";
+import { MemorySecretStore } from "./memorySecretStore";
 import { MemoryStore } from "./memoryStore";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "./samples";
 import { authorizationOf, json, OFFICE, ScriptedWire } from "./scriptedWire";
@@ -39,10 +39,10 @@ export async function signedInPhone(): Promise<ScriptedPhone> {
 export class ScriptedPhone {
   readonly wire = new ScriptedWire();
   disk = new MemoryDisk();
-  vault = new MemoryVault();
+  secretStore = new MemorySecretStore();
   store = new MemoryStore(this.disk);
   outbox!: Outbox;
-  activity: Record<string, Activity> = {};
+  progress: Record<string, SendProgress> = {};
   /** The metadata of each upload that reached the office whole. */
   readonly received: UploadMetadata[] = [];
 
@@ -66,10 +66,15 @@ export class ScriptedPhone {
   readonly prepareAudio = vi.fn(this.encode);
   readonly onRefused = vi.fn<() => void>();
   readonly onError = vi.fn<(error: unknown) => void>();
-  private conditions = ONLINE;
+  private device = ONLINE;
 
   newTokens(office = OFFICE): Tokens {
-    return new Tokens({ office, vault: this.vault, fetch: this.wire.fetch, clock: systemClock });
+    return new Tokens({
+      office,
+      secretStore: this.secretStore,
+      fetch: this.wire.fetch,
+      clock: systemClock,
+    });
   }
 
   newApi(office = OFFICE, tokens = this.newTokens(office)): OfficeApi {
@@ -85,14 +90,14 @@ export class ScriptedPhone {
   }
 
   async launch(): Promise<void> {
-    const { store, conditions, prepareAudio, onRefused, onError } = this;
+    const { store, device, prepareAudio, onRefused, onError } = this;
     this.outbox = new Outbox({
       api: this.newApi(),
       clock: systemClock,
       authorCode: "lawyer",
-      onActivity: (byId) => (this.activity = byId),
+      onProgress: (byId) => (this.progress = byId),
       store,
-      conditions,
+      device,
       prepareAudio,
       onRefused,
       onError,
@@ -104,7 +109,7 @@ export class ScriptedPhone {
   /** The old outbox winds down on storage that the next launch never sees. */
   async kill(): Promise<void> {
     this.disk = this.disk.snapshot();
-    this.vault = this.vault.snapshot();
+    this.secretStore = this.secretStore.snapshot();
     this.store = new MemoryStore(this.disk, this.store.all());
     await this.outbox.stop();
   }
@@ -116,9 +121,9 @@ export class ScriptedPhone {
     return id;
   }
 
-  async set(changes: Partial<Conditions>): Promise<void> {
-    this.conditions = { ...this.conditions, ...changes };
-    this.outbox.setConditions(this.conditions);
+  async set(changes: Partial<DeviceState>): Promise<void> {
+    this.device = { ...this.device, ...changes };
+    this.outbox.setDeviceState(this.device);
     await pass();
   }
 

@@ -1,5 +1,5 @@
 /** How screens read the open account. */
-import { type Activity, isUndelivered, type Dictation } from "@dictation/delivery";
+import { type SendProgress, isUndelivered, type Dictation } from "@dictation/delivery";
 import type { PairReply } from "@dictation/protocol";
 import { useValue } from "@legendapp/state/react";
 import { useLocalSearchParams } from "expo-router";
@@ -27,8 +27,8 @@ export function useAccount(): Account {
 }
 
 export function useDictation(id: string): Dictation | undefined {
-  const { library } = useAccount();
-  return useValue(() => library.records$[id]!.get());
+  const { dictations } = useAccount();
+  return useValue(() => dictations.records$[id]!.get());
 }
 
 /** The dictation that the route's `id` names. */
@@ -37,18 +37,19 @@ export function useRouteDictation(): Dictation | undefined {
 }
 
 export function useListIds(list: ListName): string[] {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   // Compared as one string, so that a list renders again only when its rows or their order change.
-  const ids = useValue(() => idsIn(list, Object.values(library.records$.get())).join());
+  const ids = useValue(() => idsIn(list, Object.values(dictations.records$.get())).join());
   return ids ? ids.split(",") : [];
 }
 
 export function useUndeliveredCount(list: ListName): number {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   return useValue(
     () =>
-      Object.values(library.records$.get()).filter((it) => isUndelivered(it) && listOf(it) === list)
-        .length,
+      Object.values(dictations.records$.get()).filter(
+        (it) => isUndelivered(it) && listOf(it) === list,
+      ).length,
   );
 }
 
@@ -57,7 +58,7 @@ export function useRecipientName({ kind, recipientId }: Dictation): string {
   return kind === "memo" ? "Yourself" : recipientName(recipients, recipientId);
 }
 
-export function useActivity(id: string): Activity | undefined {
-  const { activity$ } = useAccount();
-  return useValue(() => activity$[id]!.get());
+export function useSendProgress(id: string): SendProgress | undefined {
+  const { sendProgress$ } = useAccount();
+  return useValue(() => sendProgress$[id]!.get());
 }

@@ -11,12 +11,12 @@ export const RecorderContext = createContext<Recorder | null>(null);
 
 /** Keeps a draft's recorder open while the component is mounted. Null until it has opened. */
 export function useOpenRecorder(id: string): Recorder | null {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const [recorder, setRecorder] = useState<Recorder | null>(null);
   useEffect(() => {
     let close = (): void => {};
     const unmounted = new Promise<void>((resolve) => (close = resolve));
-    withRecorder(library, id, (opened) => {
+    withRecorder(dictations, id, (opened) => {
       setRecorder(opened);
       return unmounted;
     }).catch((error: unknown) =>
@@ -25,7 +25,7 @@ export function useOpenRecorder(id: string): Recorder | null {
       ),
     );
     return close;
-  }, [library, id]);
+  }, [dictations, id]);
   return recorder;
 }
 

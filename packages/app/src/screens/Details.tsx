@@ -24,7 +24,7 @@ export default function Details(): ReactNode {
 
 function DetailsForm({ draft }: { draft: Dictation }): ReactNode {
   const {
-    account: { library },
+    account: { dictations },
     pairing,
   } = useLinked();
   const { recipients } = pairing.profile;
@@ -32,10 +32,10 @@ function DetailsForm({ draft }: { draft: Dictation }): ReactNode {
   const errorFor = (field: keyof Dictation): string | undefined =>
     problems.find((it) => it.field === field)?.message;
   const save = (changes: Partial<Dictation>): Promise<unknown> =>
-    library.editDraft(draft.id, () => changes).catch(reportProblem);
+    dictations.editDraft(draft.id, () => changes).catch(reportProblem);
 
   function saveField(index: number, value: string): void {
-    library
+    dictations
       .editDraft(draft.id, ({ fields }) => ({
         fields: fields.map((it, i) => (i === index ? { ...it, value } : it)),
       }))

@@ -4,7 +4,7 @@ import { useCallback, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { DraftBar } from "../components/recorder/DraftBar";
-import { CutKeys, ModeKeys, TrialKeys } from "../components/recorder/EditKeys";
+import { CutKeys, ModeKeys, PreviewKeys } from "../components/recorder/EditKeys";
 import { KeyCard } from "../components/recorder/Key";
 import { Readout, RecorderNotice } from "../components/recorder/Readout";
 import { MainKeys, StepKeys } from "../components/recorder/TransportKeys";
@@ -58,7 +58,7 @@ function DraftRecorder({ draft }: { draft: Dictation }): ReactNode {
             <MicrophoneDenied />
           ) : (
             <KeyCard>
-              <TrialKeys />
+              <PreviewKeys />
               <CutKeys />
               <ModeKeys />
               <StepKeys />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { DeliveryStatus } from "../components/sent/DeliveryStatus";
 import { Summary } from "../components/sent/Summary";
 import { LeaveTo } from "../components/shell/LeaveTo";
-import { useActivity, useLinked, useRouteDictation } from "../hooks/useAccount";
+import { useSendProgress, useLinked, useRouteDictation } from "../hooks/useAccount";
 import { useNow } from "../hooks/useNow";
 import { useTask } from "../hooks/useTask";
 import { sendDraft } from "../state/dictations/draftActions";
@@ -56,7 +56,7 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
 
 /** Shown only while something is moving. Whatever has to wait does so in Sent. */
 function Progress({ dictation }: { dictation: Dictation }): ReactNode {
-  const kind = useActivity(dictation.id)?.kind;
+  const kind = useSendProgress(dictation.id)?.kind;
   const isMoving = isInQueue(dictation) && kind !== "waiting" && kind !== "retrying";
   return (
     <Page

@@ -21,7 +21,7 @@ import { Page } from "../ui/Page";
 /** A dictation or memo after Send. Nothing that went to the office can be changed here. */
 export default function SentDetail(): ReactNode {
   const dictation = useRouteDictation();
-  const isLoaded = useValue(useAccount().library.complete$);
+  const isLoaded = useValue(useAccount().dictations.complete$);
   // Remembered, so that the way back is still known once the dictation is removed.
   const [isMemo, setIsMemo] = useState(false);
   if (dictation?.kind === "memo" && !isMemo) setIsMemo(true);
@@ -32,7 +32,7 @@ export default function SentDetail(): ReactNode {
 }
 
 function Detail({ dictation }: { dictation: Dictation }): ReactNode {
-  const { library, outbox } = useAccount();
+  const { dictations, outbox } = useAccount();
   const { id, state, audio, events } = dictation;
   const [busy, run] = useTask();
 
@@ -42,7 +42,7 @@ function Detail({ dictation }: { dictation: Dictation }): ReactNode {
       message: "Its audio, photos and text are deleted here. The office keeps its copy.",
       action: "Remove",
     });
-    if (agreed) await deleteDictation(library, id);
+    if (agreed) await deleteDictation(dictations, id);
   }
 
   return (

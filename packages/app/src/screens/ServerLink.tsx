@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { Scanner } from "../components/shell/Scanner";
 import { Welcome } from "../components/shell/Welcome";
 import { useTask } from "../hooks/useTask";
-import { host } from "../services/device/platformInfo";
+import { platformInfo } from "../services/device/platformInfo";
 import { chooseOffice, link, linkProblem$ } from "../state/session/link";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
@@ -13,7 +13,9 @@ import { Note } from "../ui/Note";
 import { Txt } from "../ui/Txt";
 
 export default function ServerLink(): ReactNode {
-  const [typed, setTyped] = useState(() => link.get().office?.serverUrl ?? host.suggestedAddress);
+  const [typed, setTyped] = useState(
+    () => link.get().office?.serverUrl ?? platformInfo.suggestedAddress,
+  );
   const [scanning, setScanning] = useState(false);
   const [scanned, setScanned] = useState<string | null>(null);
   const problem = useValue(linkProblem$);

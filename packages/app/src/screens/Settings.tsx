@@ -41,7 +41,9 @@ export default function Settings(): ReactNode {
   }
 
   async function askToLeave(action: string, leave: () => Promise<void>): Promise<void> {
-    const unsent = account.library.all().filter((it) => !it.serverId && it.durationMs > 0).length;
+    const unsent = account.dictations
+      .all()
+      .filter((it) => !it.serverId && it.durationMs > 0).length;
     const message = unsent
       ? `You have ${counted(unsent, "unsent dictation")}. Unsent work stays on this device until you return to this office with this account.`
       : "You have no unsent dictations.";

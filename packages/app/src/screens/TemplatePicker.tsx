@@ -24,7 +24,9 @@ export default function TemplatePicker(): ReactNode {
 
   const refresh = (): void => runRefresh(() => refreshPairing(account));
   const choose = (source: DraftSource): void =>
-    runChoice(async () => router.replace(`/draft/${await createDraft(account.library, source)}`));
+    runChoice(async () =>
+      router.replace(`/draft/${await createDraft(account.dictations, source)}`),
+    );
 
   return (
     <ScrollView

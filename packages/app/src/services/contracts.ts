@@ -36,7 +36,7 @@ export type EncodeAac = (job: EncodeJob) => Promise<void>;
 /** Hands the text to another app, as a `.txt` file. */
 export type ShareText = (text: string) => Promise<void>;
 
-export interface Host {
+export interface PlatformInfo {
   /** What Server Link starts with. */
   suggestedAddress: string;
   signInClient: { clientId: string; redirectUri: string };

@@ -7,8 +7,8 @@ import { Txt } from "./Txt";
 
 const LOOKS = {
   main: { ground: "accent", ink: "onAccent" },
-  soft: { ground: "accentWash", ink: "accent" },
-  danger: { ground: "errorWash", ink: "error" },
+  soft: { ground: "accentTint", ink: "accent" },
+  danger: { ground: "errorTint", ink: "error" },
 } as const;
 
 interface ButtonProps extends TapProps {

@@ -32,6 +32,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.sm,
     paddingVertical: theme.space.xs,
     borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors[`${tone}Wash`],
+    backgroundColor: theme.colors[`${tone}Tint`],
   }),
 }));

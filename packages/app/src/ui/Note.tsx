@@ -38,7 +38,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.size.touch,
     paddingLeft: theme.space.md,
     borderRadius: theme.radius.control,
-    backgroundColor: theme.colors[`${tone}Wash`],
+    backgroundColor: theme.colors[`${tone}Tint`],
   }),
   text: { padding: theme.space.sm },
 }));

@@ -13,8 +13,8 @@ const GROUNDS = ["page", "bar", "card", "field", "well"];
 const PAIRS = [
   ...["text", "muted", ...TONES].flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
   ...TONES.flatMap((tone) => [
-    [tone, `${tone}Wash`],
-    ["text", `${tone}Wash`],
+    [tone, `${tone}Tint`],
+    ["text", `${tone}Tint`],
     ["onAccent", tone],
   ]),
 ];

@@ -11,9 +11,12 @@ const JOIN_CONTEXT_SECONDS = 2;
 const FIRST_WIND_SPEED = 8;
 const TOP_WIND_SPEED = 320;
 
-export type Move = Extract<Command, { type: "skip" | "jump" | "stepPause" | "seek" | "shift" }>;
+export type CursorCommand = Extract<
+  Command,
+  { type: "skip" | "jump" | "stepPause" | "seek" | "shift" }
+>;
 
-export function destinationOf(move: Move, view: RecorderView, sampleRate: number): number {
+export function destinationOf(move: CursorCommand, view: RecorderView, sampleRate: number): number {
   const { cursor, envelope } = view;
   switch (move.type) {
     case "seek":

@@ -3,7 +3,7 @@ import { Playback, type Passage } from "../playback/playback";
 import { woundSeconds } from "./cursorTargets";
 import { LiveTake, isNearlyFull } from "./liveTake";
 /** The three things that a recorder can be busy with. */
-import type { Activity, Deck } from "./recorderContext";
+import type { Operation, RecorderContext } from "./recorderContext";
 import type { Direction, Notice } from "./recorderTypes";
 
 /** An author who held the button longer than this has spoken, and must hear if nothing was kept. */
@@ -13,16 +13,16 @@ const LIMIT_WARNING_SECONDS = 60;
 const LIMIT_WARNING_SHARE = 1 / 8;
 
 /** Null, after telling the author why, if there is no room for a take. */
-export async function startTake(deck: Deck): Promise<Activity | null> {
-  const { recording, options } = deck;
+export async function startTake(context: RecorderContext): Promise<Operation | null> {
+  const { recording, options } = context;
   const { sampleRate, limit } = recording.place;
-  const { mode, cursor: at, envelope: before } = deck.view;
+  const { mode, cursor: at, envelope: before } = context.view;
   const historyBefore = recording.history;
 
-  deck.show({ phase: "starting", notice: null });
+  context.show({ phase: "starting", notice: null });
   const isAtLimit = recording.roomFor({ mode, at }) === 0;
   if (isAtLimit || (await isNearlyFull(recording.place))) {
-    deck.warn(isAtLimit ? "limit" : "storage");
+    context.warn(isAtLimit ? "limit" : "storage");
     return null;
   }
 
@@ -34,48 +34,48 @@ export async function startTake(deck: Deck): Promise<Activity | null> {
   let warnAt =
     take.room - Math.min(LIMIT_WARNING_SECONDS * sampleRate, limit * LIMIT_WARNING_SHARE);
   const startedAt = performance.now();
-  deck.show({ take: { from: at, before }, marks: NO_MARKS });
+  context.show({ take: { from: at, before }, marks: NO_MARKS });
 
   return {
     kind: "take",
     async tick() {
       fault ??= await take.watch();
       if (fault) return false;
-      if (at + take.length !== deck.view.cursor) {
-        deck.show({ cursor: at + take.length, envelope: recording.envelope(take.list) });
+      if (at + take.length !== context.view.cursor) {
+        context.show({ cursor: at + take.length, envelope: recording.envelope(take.list) });
       }
-      if (take.hasSound && deck.view.phase === "starting") {
-        deck.show({ phase: "recording" });
+      if (take.hasSound && context.view.phase === "starting") {
+        context.show({ phase: "recording" });
         options.onCue("started");
       } else if (take.hasSound && take.length >= warnAt) {
         warnAt = Infinity;
-        deck.warn("limitNear");
+        context.warn("limitNear");
       }
       return true;
     },
     async end(reason) {
       const cause = fault ?? reason;
-      deck.show({ phase: "saving", notice: null });
+      context.show({ phase: "saving", notice: null });
       try {
         await take.finish(!cause);
       } finally {
         if (recording.history === historyBefore)
-          deck.show({ cursor: at, envelope: before, take: null });
-        else deck.showEdit(at + take.kept);
+          context.show({ cursor: at, envelope: before, take: null });
+        else context.showEdit(at + take.kept);
       }
       const wasMeant = performance.now() - startedAt > QUICK_TAP_MS;
-      if (take.kept === 0 && (cause || wasMeant)) await deck.warnOfFailure("nothingRecorded");
-      else if (cause) await deck.warnOfFailure(cause);
+      if (take.kept === 0 && (cause || wasMeant)) await context.warnOfFailure("nothingRecorded");
+      else if (cause) await context.warnOfFailure(cause);
       else if (take.kept > 0) options.onCue("stopped");
     },
   };
 }
 
-export function startPlayback(deck: Deck, passage: Passage): Activity {
-  const { place, history } = deck.recording;
-  const playback = new Playback(deck.options.speaker, place, history.list, passage);
-  const syncCursor = (): void => deck.show({ cursor: playback.cursor });
-  deck.show({ phase: "playing", listening: true, cursor: passage.from });
+export function startPlayback(context: RecorderContext, passage: Passage): Operation {
+  const { place, history } = context.recording;
+  const playback = new Playback(context.options.speaker, place, history.list, passage);
+  const syncCursor = (): void => context.show({ cursor: playback.cursor });
+  context.show({ phase: "playing", listening: true, cursor: passage.from });
   return {
     kind: "playback",
     syncCursor,
@@ -91,19 +91,24 @@ export function startPlayback(deck: Deck, passage: Passage): Activity {
 }
 
 /** With direction 0 the cursor stands still, for a finger to move. */
-export function startWind(deck: Deck, direction: Direction | 0, listening: boolean): Activity {
+export function startWind(
+  context: RecorderContext,
+  direction: Direction | 0,
+  listening: boolean,
+): Operation {
   const since = performance.now();
   let wound = 0;
-  deck.show({ phase: "winding", listening });
+  context.show({ phase: "winding", listening });
   return {
     kind: "wind",
     async tick() {
       const step =
-        woundSeconds((performance.now() - since) / 1000) * deck.recording.place.sampleRate - wound;
+        woundSeconds((performance.now() - since) / 1000) * context.recording.place.sampleRate -
+        wound;
       wound += step;
-      const { cursor, envelope } = deck.view;
+      const { cursor, envelope } = context.view;
       if (direction !== 0)
-        deck.show({ cursor: within(cursor + direction * step, envelope.length) });
+        context.show({ cursor: within(cursor + direction * step, envelope.length) });
       return true;
     },
     async end() {},

@@ -5,7 +5,7 @@ import type { Passage } from "../playback/playback";
 import type { Recording } from "../takes/recording";
 import { destinationOf, passageFor } from "./cursorTargets";
 import { startPlayback, startTake, startWind } from "./operations";
-import { Deck, type Activity } from "./recorderContext";
+import { RecorderContext, type Operation } from "./recorderContext";
 import type { Command, Notice, RecorderOptions, RecorderView } from "./recorderTypes";
 import { TRANSITIONS } from "./transitions";
 
@@ -16,27 +16,27 @@ const TICK_MS = 33;
  * `TRANSITIONS` says what each does to the take, playback or wind that is going on.
  */
 export class Recorder {
-  private readonly deck: Deck;
-  private activity: Activity | null = null;
+  private readonly context: RecorderContext;
+  private operation: Operation | null = null;
   private readonly waiting: Command[] = [];
   private working: Promise<void> | null = null;
   private isTickDue = false;
 
   constructor(recording: Recording, options: RecorderOptions) {
-    this.deck = new Deck(recording, options);
+    this.context = new RecorderContext(recording, options);
   }
 
   get view(): RecorderView {
-    return this.deck.view;
+    return this.context.view;
   }
 
   get sampleRate(): number {
-    return this.deck.recording.place.sampleRate;
+    return this.context.recording.place.sampleRate;
   }
 
   subscribe = (listener: () => void): (() => void) => {
-    this.deck.listeners.add(listener);
-    return () => this.deck.listeners.delete(listener);
+    this.context.listeners.add(listener);
+    return () => this.context.listeners.delete(listener);
   };
 
   /** Resolves once no command is waiting. It never rejects: a failure becomes the view's notice. */
@@ -52,10 +52,10 @@ export class Recorder {
     for (let command = this.waiting.shift(); command; command = this.waiting.shift()) {
       if (this.view.phase === "closed") continue;
       await this.step(command).catch(() => this.fail());
-      if (command.type === "close") this.deck.show({ phase: "closed" });
+      if (command.type === "close") this.context.show({ phase: "closed" });
     }
     this.working = null;
-    if (!this.activity || this.isTickDue) return;
+    if (!this.operation || this.isTickDue) return;
     this.isTickDue = true;
     setTimeout(() => {
       this.isTickDue = false;
@@ -64,28 +64,28 @@ export class Recorder {
   }
 
   private async step(command: Command): Promise<void> {
-    const rule = this.activity ? TRANSITIONS[command.type][this.activity.kind] : "keep";
+    const rule = this.operation ? TRANSITIONS[command.type][this.operation.kind] : "keep";
     if (rule === "drop") return;
     if (rule === "end")
-      await this.endActivity(command.type === "background" ? "background" : undefined);
-    if (command.type !== "tick") this.activity?.syncCursor?.();
+      await this.endOperation(command.type === "background" ? "background" : undefined);
+    if (command.type !== "tick") this.operation?.syncCursor?.();
     await this.run(command);
   }
 
   private async run(command: Command): Promise<void> {
-    const { deck, sampleRate } = this;
+    const { context, sampleRate } = this;
     const {
       cursor,
       marks,
       listening,
       envelope: { length },
     } = this.view;
-    const { history } = deck.recording;
+    const { history } = context.recording;
     switch (command.type) {
       case "tick":
         return this.tick();
       case "record":
-        return this.unlessRecovering(async () => this.begin(await startTake(deck)));
+        return this.unlessRecovering(async () => this.begin(await startTake(context)));
       case "play":
       case "hearRange":
       case "hearJoin":
@@ -96,21 +96,21 @@ export class Recorder {
       case "shift":
       case "seek": {
         const to = destinationOf(command, this.view, sampleRate);
-        return this.activity?.kind === "playback"
+        return this.operation?.kind === "playback"
           ? this.play({ from: to, to: length })
-          : deck.show({ cursor: to });
+          : context.show({ cursor: to });
       }
       case "hold":
-        await this.endActivity();
-        return this.begin(startWind(deck, command.direction, listening));
+        await this.endOperation();
+        return this.begin(startWind(context, command.direction, listening));
       case "release":
-        return listening ? this.play({ from: cursor, to: length }) : this.endActivity();
+        return listening ? this.play({ from: cursor, to: length }) : this.endOperation();
       case "mode":
-        return deck.show({ mode: command.mode });
+        return context.show({ mode: command.mode });
       case "mark":
-        return deck.show({ marks: tidyMarks({ ...marks, [command.edge]: cursor }, length) });
+        return context.show({ marks: tidyMarks({ ...marks, [command.edge]: cursor }, length) });
       case "setMarks":
-        return deck.show({ marks: tidyMarks(command.marks, length) });
+        return context.show({ marks: tidyMarks(command.marks, length) });
       case "cut":
       case "deleteAll": {
         const range = markedRange(command.type === "cut" ? marks : { start: 0, end: null }, length);
@@ -121,10 +121,10 @@ export class Recorder {
       case "redo":
         return this.change(redo(history));
       case "dismissNotice":
-        return deck.show({ notice: null });
+        return context.show({ notice: null });
       case "close":
-        return deck.recording.tidy();
-      // These do nothing but end an activity.
+        return context.recording.tidy();
+      // These do nothing but end an operation.
       case "pause":
       case "stop":
       case "background":
@@ -132,53 +132,53 @@ export class Recorder {
     }
   }
 
-  private async begin(activity: Activity | null): Promise<void> {
-    this.activity = activity;
-    await (activity ? this.tick() : this.endActivity());
+  private async begin(operation: Operation | null): Promise<void> {
+    this.operation = operation;
+    await (operation ? this.tick() : this.endOperation());
   }
 
   private async tick(): Promise<void> {
-    if (this.activity && !(await this.activity.tick())) await this.endActivity();
+    if (this.operation && !(await this.operation.tick())) await this.endOperation();
   }
 
-  private async endActivity(reason?: Notice): Promise<void> {
-    const { activity } = this;
-    this.activity = null;
+  private async endOperation(reason?: Notice): Promise<void> {
+    const { operation } = this;
+    this.operation = null;
     try {
-      await activity?.end(reason);
+      await operation?.end(reason);
     } finally {
-      this.deck.show({ phase: "idle", listening: false });
+      this.context.show({ phase: "idle", listening: false });
     }
   }
 
   private async play(passage: Passage | null): Promise<void> {
-    await this.endActivity();
-    if (passage) await this.begin(startPlayback(this.deck, passage));
+    await this.endOperation();
+    if (passage) await this.begin(startPlayback(this.context, passage));
   }
 
   private change(change: Change | null): Promise<void> {
     return this.unlessRecovering(async () => {
       if (!change) return;
-      await this.deck.recording.change(change.history);
-      this.deck.show({ notice: null });
-      this.deck.showEdit(change.cursor);
+      await this.context.recording.change(change.history);
+      this.context.show({ notice: null });
+      this.context.showEdit(change.cursor);
     });
   }
 
   /** A take that could not be read when it ended comes first: an edit would move its place. */
   private async unlessRecovering(action: () => Promise<void>): Promise<void> {
-    const { recording } = this.deck;
+    const { recording } = this.context;
     if (!recording.hasPendingTake) return action();
     await recording.recover();
     if (recording.recoveredTo === null) return action();
-    this.deck.showEdit(recording.recoveredTo);
-    this.deck.warn("recovered");
+    this.context.showEdit(recording.recoveredTo);
+    this.context.warn("recovered");
   }
 
   private async fail(): Promise<void> {
-    const notice = this.activity?.kind === "playback" ? "playbackFailed" : "saveFailed";
+    const notice = this.operation?.kind === "playback" ? "playbackFailed" : "saveFailed";
     // Ending may fail for the same cause, and the one notice covers both.
-    await Promise.allSettled([this.endActivity(notice)]);
-    await this.deck.warnOfFailure(notice);
+    await Promise.allSettled([this.endOperation(notice)]);
+    await this.context.warnOfFailure(notice);
   }
 }

@@ -4,9 +4,9 @@ import { isNearlyFull } from "./liveTake";
 import type { Notice, RecorderOptions, RecorderView } from "./recorderTypes";
 
 /** Something that goes on between commands. The recorder runs at most one. */
-export interface Activity {
+export interface Operation {
   kind: "take" | "playback" | "wind";
-  /** Brings the view up to date. False once the activity should end. */
+  /** Brings the view up to date. False once the operation should end. */
   tick(): Promise<boolean>;
   /** `reason` is given when it is not the author who ends it. */
   end(reason?: Notice): Promise<void>;
@@ -14,8 +14,8 @@ export interface Activity {
   syncCursor?(): void;
 }
 
-/** What the recorder and its activities share: the recording, the devices and the view. */
-export class Deck {
+/** What the recorder and its operations share: the recording, the devices and the view. */
+export class RecorderContext {
   view: RecorderView;
   readonly listeners = new Set<() => void>();
 

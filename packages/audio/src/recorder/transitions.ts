@@ -1,7 +1,7 @@
-/** The recorder's state table: what each command does to the activity that it meets. */
+/** The recorder's state table: what each command does to the operation that it meets. */
 import type { Command } from "./recorderTypes";
 
-/** `end`: finish the activity, then run the command. `keep`: run it alongside. `drop`: ignore it. */
+/** `end`: finish the operation, then run the command. `keep`: run it alongside. `drop`: ignore it. */
 type Rule = "end" | "keep" | "drop";
 type Rules = Record<"take" | "playback" | "wind", Rule>;
 

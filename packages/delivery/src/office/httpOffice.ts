@@ -39,7 +39,7 @@ export function httpOffice({
       token = await orAbort(credentials.replace(token), signal);
       reply = await sendWithToken();
     }
-    if (reply.status === 401 && token.isWorn()) {
+    if (reply.status === 401 && token.isExpiring()) {
       throw new OfficeError(
         "unconfirmed",
         "The transfer took longer than your office allows. Try again on a faster connection.",

@@ -15,7 +15,7 @@ import {
   type UploadWatch,
 } from "..";
 import { MemoryOffice } from "../../testing/memoryOffice";
-import { MemoryVault } from "../../testing/memorySecretStore";
+import { MemorySecretStore } from "../../testing/memorySecretStore";
 import { nodeSendFile } from "../../testing/nodeSendFile";
 import { nextId, sampleDraft, writeAudio } from "../../testing/samples";
 import type { Attachment, Dictation } from "../dictation";
@@ -47,7 +47,11 @@ async function overHttps(): Promise<Subject> {
   const address = await discoverOffice(`${office.url}/desk`, office.fetch);
   return {
     async signIn(userName) {
-      const tokens = new Tokens({ office: address, vault: new MemoryVault(), ...network });
+      const tokens = new Tokens({
+        office: address,
+        secretStore: new MemorySecretStore(),
+        ...network,
+      });
       await tokens.redeem(await office.authorize(userName));
       const sendFile = nodeSendFile(disk, office.caPem);
       return httpOffice({ serverUrl: address.serverUrl, tokens, sendFile, disk, ...network });

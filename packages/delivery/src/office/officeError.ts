@@ -4,7 +4,7 @@ export type OfficeErrorKind =
   /** The sign-in is missing, or the office no longer accepts it. */
   | "refused"
   /** The phone's secret storage cannot be used just now. */
-  | "vault"
+  | "secretsLocked"
   /** A 4xx that says nothing against the sign-in. The office stored nothing. */
   | "rejected"
   /** The office holds other content under this dictation's id. */

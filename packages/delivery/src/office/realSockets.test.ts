@@ -6,7 +6,7 @@ import { nodeDisk } from "@dictation/storage/testing/nodeDisk";
 import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { discoverOffice, httpOffice, Outbox, systemClock, Tokens } from "..";
 import { type FaultyProxy, type Passage, startFaultyProxy } from "../../testing/faultyProxy";
-import { MemoryVault } from "../../testing/memorySecretStore";
+import { MemorySecretStore } from "../../testing/memorySecretStore";
 import { MemoryStore } from "../../testing/memoryStore";
 import { nodeSendFile } from "../../testing/nodeSendFile";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
@@ -14,7 +14,7 @@ import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/sampl
 const PATIENTLY = { timeout: 50_000 };
 const passOn = async (passage: Passage): Promise<void> => passage.answer(await passage.forward());
 const handle = vi.fn(passOn);
-const [onActivity, onTrouble] = [vi.fn(), vi.fn()];
+const [onProgress, onTrouble] = [vi.fn(), vi.fn()];
 let office: TestOffice;
 let proxy: FaultyProxy;
 let tokens: Tokens;
@@ -27,7 +27,7 @@ beforeEach(async () => {
   const address = await discoverOffice(proxy.url, office.fetch);
   tokens = new Tokens({
     office: address,
-    vault: new MemoryVault(),
+    secretStore: new MemorySecretStore(),
     fetch: office.fetch,
     clock: systemClock,
   });
@@ -53,11 +53,11 @@ async function launch(disk: MemoryDisk, store: MemoryStore): Promise<Outbox> {
     store,
     clock: systemClock,
     authorCode: (await api.pair()).profile.authorCode,
-    conditions: ONLINE,
+    device: ONLINE,
     // At this sample rate the test file has 64 kbps.
     prepareAudio: async ({ id, durationMs }) =>
       writeAudio(disk, id, await aacFile(durationMs, { sampleRate: 32_000 })),
-    onActivity,
+    onProgress,
     onRefused: onTrouble,
     onError: onTrouble,
   });
@@ -111,7 +111,7 @@ test("a redirect to another origin is not followed, and nothing is uploaded", as
   const id = store.add(sampleDraft());
   await outbox.send(id, RECIPIENTS);
   await expect
-    .poll(() => onActivity.mock.lastCall?.[0][id], PATIENTLY)
+    .poll(() => onProgress.mock.lastCall?.[0][id], PATIENTLY)
     .toEqual({ kind: "waiting", reason: "unreachable" });
   expect(reachedElsewhere).not.toHaveBeenCalled();
   expect(store.get(id)?.delivery?.mayBeAtOffice).toBe(false);

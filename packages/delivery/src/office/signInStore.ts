@@ -1,8 +1,8 @@
-/** The phone's one sign-in, as the vault holds it. */
+/** The phone's one sign-in, as the secret store holds it. */
 import { type InTurn, takingTurns } from "@dictation/protocol";
 import { parseJson } from "@dictation/storage";
 import { z } from "zod";
-import type { Vault } from "../platform";
+import type { SecretStore } from "../platform";
 import { OfficeError, signInRefused } from "./officeError";
 
 const KEYS = {
@@ -25,29 +25,33 @@ export interface SignIn extends Omit<z.infer<typeof labelSchema>, "version"> {
   refreshToken: string | null;
 }
 
-const stores = new WeakMap<Vault, SignInStore>();
+const stores = new WeakMap<SecretStore, SignInStore>();
 
 export class SignInStore {
   /** Rises whenever a sign-in begins or ends. Work that began under an earlier number is refused. */
   generation = 0;
-  private readonly vault: Vault;
-  private readonly vaultTurn: InTurn = takingTurns();
+  private readonly secretStore: SecretStore;
+  private readonly secretsTurn: InTurn = takingTurns();
   private renewalTurn: InTurn = takingTurns();
 
-  /** All users of one vault share one store, or they could undo each other's writes. */
-  static of(vault: Vault): SignInStore {
-    const store = stores.get(vault) ?? new SignInStore(vault);
-    stores.set(vault, store);
+  /** All users of one secret store share one store, or they could undo each other's writes. */
+  static of(secretStore: SecretStore): SignInStore {
+    const store = stores.get(secretStore) ?? new SignInStore(secretStore);
+    stores.set(secretStore, store);
     return store;
   }
 
-  private constructor(vault: Vault) {
-    this.vault = vault;
+  private constructor(secretStore: SecretStore) {
+    this.secretStore = secretStore;
   }
 
   async read(generation: number): Promise<SignIn> {
-    const [labelText, accessToken, refreshToken] = await this.withVault((vault) =>
-      Promise.all([vault.read(KEYS.label), vault.read(KEYS.access), vault.read(KEYS.refresh)]),
+    const [labelText, accessToken, refreshToken] = await this.withSecrets((secretStore) =>
+      Promise.all([
+        secretStore.read(KEYS.label),
+        secretStore.read(KEYS.access),
+        secretStore.read(KEYS.refresh),
+      ]),
     );
     this.assertCurrent(generation);
     const label = parseJson(labelText ?? "", labelSchema);
@@ -60,9 +64,9 @@ export class SignInStore {
     this.assertCurrent(generation);
     this.generation += 1;
     this.renewalTurn = takingTurns();
-    await this.withVault(async (vault) => {
-      for (const key of [KEYS.label, KEYS.refresh, KEYS.access]) await vault.remove(key);
-      if (next) await write(vault, next);
+    await this.withSecrets(async (secretStore) => {
+      for (const key of [KEYS.label, KEYS.refresh, KEYS.access]) await secretStore.remove(key);
+      if (next) await write(secretStore, next);
     });
   }
 
@@ -72,7 +76,7 @@ export class SignInStore {
       const current = await this.read(generation);
       const renewed = await renewal(current);
       this.assertCurrent(generation);
-      if (renewed !== current) await this.withVault((vault) => write(vault, renewed));
+      if (renewed !== current) await this.withSecrets((secretStore) => write(secretStore, renewed));
       return renewed;
     });
   }
@@ -81,12 +85,14 @@ export class SignInStore {
     if (generation !== this.generation) throw signInRefused();
   }
 
-  private async withVault<Result>(job: (vault: Vault) => Promise<Result>): Promise<Result> {
+  private async withSecrets<Result>(
+    job: (secretStore: SecretStore) => Promise<Result>,
+  ): Promise<Result> {
     try {
-      return await this.vaultTurn(() => job(this.vault));
+      return await this.secretsTurn(() => job(this.secretStore));
     } catch (cause) {
       throw new OfficeError(
-        "vault",
+        "secretsLocked",
         "The phone's secure storage is not available. Unlock the phone and try again.",
         cause,
       );
@@ -94,8 +100,11 @@ export class SignInStore {
   }
 }
 
-async function write(vault: Vault, { accessToken, refreshToken, ...label }: SignIn): Promise<void> {
-  if (refreshToken) await vault.write(KEYS.refresh, refreshToken);
-  await vault.write(KEYS.access, accessToken);
-  await vault.write(KEYS.label, JSON.stringify({ ...label, version: 1 }));
+async function write(
+  secretStore: SecretStore,
+  { accessToken, refreshToken, ...label }: SignIn,
+): Promise<void> {
+  if (refreshToken) await secretStore.write(KEYS.refresh, refreshToken);
+  await secretStore.write(KEYS.access, accessToken);
+  await secretStore.write(KEYS.label, JSON.stringify({ ...label, version: 1 }));
 }

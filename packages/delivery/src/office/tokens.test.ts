@@ -60,14 +60,14 @@ test.each([
   ["unreachable", LOGIN_PAGE],
   ["unreachable", json(200, { access_token: "two\r\nlines" })],
 ])(
-  "a refresh is %s when it is answered with %j, and the vault is unchanged",
+  "a refresh is %s when it is answered with %j, and the secret store is unchanged",
   async (kind, reply) => {
     const phone = await signedInPhone();
-    const secrets = new Map(phone.vault.secrets);
+    const secrets = new Map(phone.secretStore.secrets);
     await pass(HOUR);
     phone.wire.token.mockResolvedValueOnce(reply);
     await expect(phone.newApi().pair()).rejects.toMatchObject({ kind });
-    expect(phone.vault.secrets).toEqual(secrets);
+    expect(phone.secretStore.secrets).toEqual(secrets);
   },
 );
 
@@ -90,7 +90,7 @@ test("a refresh in flight brings no token back after a sign-out", async () => {
   await pass(500);
   await phone.newTokens().forget();
   await Promise.all([expect(pairing).rejects.toMatchObject(REFUSED), pass(500)]);
-  expect(phone.vault.secrets.size).toBe(0);
+  expect(phone.secretStore.secrets.size).toBe(0);
   await expect(phone.newApi().pair()).rejects.toMatchObject(REFUSED);
   expect(tokensSent(phone)).toEqual([]);
 });
@@ -103,7 +103,7 @@ test("a refresh in flight does not overwrite the next user's tokens", async () =
   await pass(500);
   await phone.newTokens().redeem(authorizationOf("doctor"));
   await Promise.all([expect(pairing).rejects.toMatchObject(REFUSED), pass(500)]);
-  expect([...phone.vault.secrets.values()].join()).not.toContain("lawyer");
+  expect([...phone.secretStore.secrets.values()].join()).not.toContain("lawyer");
   expect((await phone.newApi().pair()).profile.authorCode).toBe("doctor");
 });
 
@@ -113,7 +113,7 @@ test("a sign-in that is still in flight at a sign-out stores nothing", async () 
   const signIn = phone.newTokens().redeem(authorizationOf("doctor"));
   await phone.newTokens().forget();
   await Promise.all([expect(signIn).rejects.toMatchObject(REFUSED), pass(1000)]);
-  expect(phone.vault.secrets.size).toBe(0);
+  expect(phone.secretStore.secrets.size).toBe(0);
 });
 
 test("one user's client never uses the next user's token", async () => {
@@ -142,17 +142,17 @@ test("no token goes to an office that did not issue it", async () => {
 
 test("a kill at any write of a new sign-in sends its token to no former office", async () => {
   const phone = await signedInPhone();
-  const { vault } = phone;
-  const write = vault.write.bind(vault);
-  const leftovers: (typeof vault)[] = [];
-  vi.spyOn(vault, "write").mockImplementation(async (key, secret) => {
+  const { secretStore } = phone;
+  const write = secretStore.write.bind(secretStore);
+  const leftovers: (typeof secretStore)[] = [];
+  vi.spyOn(secretStore, "write").mockImplementation(async (key, secret) => {
     await write(key, secret);
-    leftovers.push(vault.snapshot());
+    leftovers.push(secretStore.snapshot());
   });
   await phone.newTokens(addressOf("https://other.test")).redeem(authorizationOf("doctor"));
   expect(leftovers).toHaveLength(3);
   for (const leftover of leftovers) {
-    phone.vault = leftover;
+    phone.secretStore = leftover;
     await expect(phone.newApi().pair()).rejects.toMatchObject(REFUSED);
   }
 });

@@ -1,7 +1,7 @@
 /** Gets an office's tokens and keeps them fresh. */
 import { parseJson } from "@dictation/storage";
 import { z } from "zod";
-import type { Authorization, Vault } from "../platform";
+import type { Authorization, SecretStore } from "../platform";
 import { type OfficeAddress, officeAddressSchema } from "./discovery";
 import { exchange, type Network, successOf } from "./exchange";
 import { signInRefused, strangeAnswer } from "./officeError";
@@ -21,7 +21,7 @@ const invalidGrantSchema = z.object({ error: z.literal("invalid_grant") });
 export interface AccessToken {
   value: string;
   /** Whether it has by now reached the end of its life, or nearly. */
-  isWorn(): boolean;
+  isExpiring(): boolean;
 }
 
 /** The access tokens of one sign-in. Both calls are refused once that sign-in has ended. */
@@ -32,7 +32,7 @@ export interface Credentials {
 
 interface TokensOptions extends Network {
   office: OfficeAddress;
-  vault: Vault;
+  secretStore: SecretStore;
 }
 
 export class Tokens {
@@ -40,9 +40,9 @@ export class Tokens {
   private readonly store: SignInStore;
   private readonly network: Network;
 
-  constructor({ office, vault, fetch, clock }: TokensOptions) {
+  constructor({ office, secretStore, fetch, clock }: TokensOptions) {
     this.office = officeAddressSchema.parse(office);
-    this.store = SignInStore.of(vault);
+    this.store = SignInStore.of(secretStore);
     this.network = { fetch, clock };
   }
 
@@ -74,7 +74,7 @@ export class Tokens {
       if (signIn.serverUrl !== serverUrl || serverUrl !== this.office.serverUrl)
         throw signInRefused();
       const token = this.accessTokenOf(signIn);
-      return token.isWorn() && signIn.refreshToken ? replace(token) : token;
+      return token.isExpiring() && signIn.refreshToken ? replace(token) : token;
     };
     return { current, replace };
   }
@@ -82,7 +82,7 @@ export class Tokens {
   private accessTokenOf({ accessToken, renewAt }: SignIn): AccessToken {
     return {
       value: accessToken,
-      isWorn: () => renewAt !== null && this.network.clock.now() >= renewAt,
+      isExpiring: () => renewAt !== null && this.network.clock.now() >= renewAt,
     };
   }
 

@@ -19,7 +19,7 @@ test.each([
   const phone = await signedInPhone();
   phone.sendFile.mockResolvedValueOnce(reply);
   const [id, other] = [await phone.send(), await phone.send()];
-  expect(phone.activity).toEqual({ [id]: { kind: "retrying", at: Date.now() + 5000 } });
+  expect(phone.progress).toEqual({ [id]: { kind: "retrying", at: Date.now() + 5000 } });
   expect(canReturnToDrafts(phone.record(id))).toBe(false);
   await pass(5000);
   expect(phone.received.map((metadata) => metadata.id)).toEqual([other, id]);

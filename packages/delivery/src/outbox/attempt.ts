@@ -1,7 +1,7 @@
 /** One step for one dictation: a probe of the office, then either the encoding or the upload. */
 import { messageOf, usableCodecs } from "@dictation/protocol";
 import type { Clock } from "../clock";
-import { type Conditions, networkBar } from "../deviceState";
+import { type DeviceState, uploadBlocker } from "../deviceState";
 import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 import { type OfficeApi, uploadOf } from "../office/officeApi";
@@ -24,7 +24,12 @@ export interface AttemptOptions {
 }
 
 /** What an attempt means for the queue. With "recorded", the record says all there is to say. */
-export type Outcome = "recorded" | "brokeInBackground" | "unreachable" | "vault" | "refused";
+export type Outcome =
+  | "recorded"
+  | "brokeInBackground"
+  | "unreachable"
+  | "secretsLocked"
+  | "refused";
 
 const STALLED = "The upload made no progress for 30 seconds. Check your network and try again.";
 const WRONG_CODEC =
@@ -42,13 +47,13 @@ export class Attempt {
   constructor(
     dictation: Dictation,
     options: AttemptOptions,
-    conditions: Conditions,
+    device: DeviceState,
     onProgress: () => void,
   ) {
     this.dictation = dictation;
     this.options = options;
     this.onProgress = onProgress;
-    this.stallWatch = new StallWatch(options.clock, conditions.foreground, () =>
+    this.stallWatch = new StallWatch(options.clock, device.foreground, () =>
       this.controller.abort(new OfficeError("broken", STALLED)),
     );
   }
@@ -77,9 +82,9 @@ export class Attempt {
     this.controller.abort();
   }
 
-  setConditions(conditions: Conditions): void {
-    this.stallWatch.setForeground(conditions.foreground);
-    if (networkBar(conditions) && this.progress?.kind !== "preparing") this.cancel();
+  setDeviceState(device: DeviceState): void {
+    this.stallWatch.setForeground(device.foreground);
+    if (uploadBlocker(device) && this.progress?.kind !== "preparing") this.cancel();
   }
 
   private async prepare(codecs: string[]): Promise<void> {
@@ -131,7 +136,9 @@ export class Attempt {
     await this.update((current) => afterFailure(current, this.dictation, error, clock.now()));
     const { audio } = this.dictation;
     if (kind === "damagedAudio" && audio) await store.removeFile(audio.path);
-    return kind === "unreachable" || kind === "vault" || kind === "refused" ? kind : "recorded";
+    return kind === "unreachable" || kind === "secretsLocked" || kind === "refused"
+      ? kind
+      : "recorded";
   }
 
   /** Returns the phase's progress reporter, which passes on whole percents only. */

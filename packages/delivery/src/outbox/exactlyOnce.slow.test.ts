@@ -16,7 +16,7 @@ import {
   Tokens,
 } from "..";
 import { type Passage, startFaultyProxy } from "../../testing/faultyProxy";
-import { MemoryVault } from "../../testing/memorySecretStore";
+import { MemorySecretStore } from "../../testing/memorySecretStore";
 import { MemoryStore } from "../../testing/memoryStore";
 import { nodeSendFile } from "../../testing/nodeSendFile";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
@@ -116,7 +116,7 @@ test("200 dictations reach the office once each, through every kind of fault", a
 
   const { fetch } = office;
   const address = await discoverOffice(proxy.url, fetch);
-  let vault = new MemoryVault();
+  let secretStore = new MemorySecretStore();
   let disk = new MemoryDisk();
   let store = new MemoryStore(
     disk,
@@ -125,7 +125,7 @@ test("200 dictations reach the office once each, through every kind of fault", a
   let encodings = 0;
 
   function connect(apiClock: Clock): OfficeApi {
-    const tokens = new Tokens({ office: address, vault, fetch, clock: apiClock });
+    const tokens = new Tokens({ office: address, secretStore, fetch, clock: apiClock });
     const sendFile = nodeSendFile(disk, office.caPem);
     return httpOffice({ serverUrl: proxy.url, tokens, fetch, sendFile, disk, clock: apiClock });
   }
@@ -136,11 +136,11 @@ test("200 dictations reach the office once each, through every kind of fault", a
       store,
       clock,
       authorCode: profile.authorCode,
-      conditions: ONLINE,
+      device: ONLINE,
       // As with a real encoder, no two runs give the same bytes.
       prepareAudio: async ({ id, durationMs }) =>
         writeAudio(ownDisk, id, await aacFile(durationMs, { seed: (encodings += 1) })),
-      onActivity: () => {},
+      onProgress: () => {},
       onRefused: () => surprises.push("The sign-in was refused."),
       onError: (error) => surprises.push(error),
     });
@@ -149,13 +149,13 @@ test("200 dictations reach the office once each, through every kind of fault", a
   /** The killed app winds down on storage that the relaunched one never sees. */
   async function killAndRelaunch(): Promise<void> {
     const killed = outbox;
-    [vault, disk] = [vault.snapshot(), disk.snapshot()];
+    [secretStore, disk] = [secretStore.snapshot(), disk.snapshot()];
     store = new MemoryStore(disk, store.all());
     outbox = newOutbox(disk);
     await Promise.all([killed.stop(), outbox.start()]);
   }
 
-  await new Tokens({ office: address, vault, fetch, clock: systemClock }).redeem(
+  await new Tokens({ office: address, secretStore, fetch, clock: systemClock }).redeem(
     await office.authorize("lawyer"),
   );
   const { profile } = await connect(systemClock).pair();

@@ -25,7 +25,7 @@ test("five taps on Send deliver one dictation under its default title", async ()
     serverId: `at-${id}`,
     events: [{ state: "queued" }, { state: "sent" }],
   });
-  expect(phone.activity).toEqual({});
+  expect(phone.progress).toEqual({});
   expect(vi.getTimerCount()).toBe(0);
 });
 
@@ -44,7 +44,7 @@ test("what was queued offline goes by itself, priority first and then oldest", a
   await pass(1000);
   await phone.outbox.send(second, RECIPIENTS);
   const urgent = await phone.send({ priority: true });
-  expect(phone.activity[first]).toEqual({ kind: "waiting", reason: "offline" });
+  expect(phone.progress[first]).toEqual({ kind: "waiting", reason: "offline" });
   expect(phone.wire.pair).not.toHaveBeenCalled();
   await phone.set({ connection: "cellular" });
   expect(phone.received.map(({ id }) => id)).toEqual([urgent, first, second]);
@@ -59,7 +59,7 @@ test("with Wi-Fi only, leaving Wi-Fi ends the upload and uses up no retry", asyn
   expect(phone.sendFile.mock.lastCall?.[0].signal.aborted).toBe(true);
   await pass(600_000);
   expect(phone.record(id)).toMatchObject({ state: "queued", delivery: { failures: 0 } });
-  expect(phone.activity[id]).toEqual({ kind: "waiting", reason: "wifiOnly" });
+  expect(phone.progress[id]).toEqual({ kind: "waiting", reason: "wifiOnly" });
   await phone.set({ connection: "other" });
   expect(phone.record(id).state).toBe("sent");
 });
@@ -69,7 +69,7 @@ test("behind a Wi-Fi login page nothing is uploaded or fails, and a timer finds 
   phone.wire.pair.mockResolvedValue(LOGIN_PAGE);
   const [id] = [await phone.send(), await phone.send()];
   await pass(600_000);
-  expect(phone.activity[id]).toEqual({ kind: "waiting", reason: "unreachable" });
+  expect(phone.progress[id]).toEqual({ kind: "waiting", reason: "unreachable" });
   expect(phone.record(id).delivery).toMatchObject({ failures: 0, mayBeAtOffice: false });
   expect(phone.wire.pair.mock.calls.length).toBeLessThan(25);
   phone.wire.pair.mockReset();
@@ -87,13 +87,13 @@ test("Sync now does not wait for the timer", async () => {
   expect(phone.record(id).state).toBe("sent");
 });
 
-test("while the vault is locked it stays linked and queued, and then sends", async () => {
+test("while the secret store is locked it stays linked and queued, and then sends", async () => {
   const phone = await signedInPhone();
-  phone.vault.locked = true;
+  phone.secretStore.locked = true;
   const id = await phone.send();
   await pass(600_000);
-  expect(phone.activity[id]).toEqual({ kind: "waiting", reason: "vault" });
-  phone.vault.locked = false;
+  expect(phone.progress[id]).toEqual({ kind: "waiting", reason: "secretsLocked" });
+  phone.secretStore.locked = false;
   await pass(30_000);
   expect(phone.record(id).state).toBe("sent");
   expect(phone.onRefused).not.toHaveBeenCalled();
@@ -127,7 +127,7 @@ test("encoding reports its progress, takes the office's codecs and outlasts a lo
   });
   const id = await phone.send();
   await phone.set({ connection: "offline" });
-  expect(phone.activity[id]).toEqual({ kind: "preparing", fraction: 0.25 });
+  expect(phone.progress[id]).toEqual({ kind: "preparing", fraction: 0.25 });
   await pass(90_000);
   await phone.set({ connection: "other" });
   expect(phone.record(id).state).toBe("sent");

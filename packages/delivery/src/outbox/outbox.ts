@@ -1,16 +1,21 @@
 /** Delivers one author's queued dictations, one at a time. */
 import { type Recipient, type InTurn, takingTurns } from "@dictation/protocol";
 import type { CancelTimer } from "../clock";
-import { type Activity, type Conditions, isFreshChance, networkBar } from "../deviceState";
+import {
+  type SendProgress,
+  type DeviceState,
+  isWorthRetryingNow,
+  uploadBlocker,
+} from "../deviceState";
 import type { Dictation } from "../dictation";
 import { Attempt, type AttemptOptions, type Outcome } from "./attempt";
 import { queueOf, Schedule } from "./schedule";
-import { frozen, interrupted, retried, thawed } from "./transitions";
+import { frozen, interrupted, retried, returnedToDrafts } from "./transitions";
 
 export interface OutboxOptions extends AttemptOptions {
-  conditions: Conditions;
+  device: DeviceState;
   /** The whole picture each time. A dictation that only waits for its turn has no entry. */
-  onActivity(byId: Record<string, Activity>): void;
+  onProgress(byId: Record<string, SendProgress>): void;
   /** The sign-in was refused. The outbox has stopped, and its dictations stay queued. */
   onRefused(): void;
   /** Trouble that no record can show, such as a failed save. The dictation is tried again later. */
@@ -22,7 +27,7 @@ export class Outbox {
   private readonly schedule: Schedule;
   /** A new Send must not begin to encode while the last one's file is still being removed. */
   private readonly inTurn: InTurn = takingTurns();
-  private conditions: Conditions;
+  private device: DeviceState;
   private isRunning = false;
   /** Still queued in the store while its return to Drafts is being saved, but not to be tried. */
   private returningId: string | null = null;
@@ -32,7 +37,7 @@ export class Outbox {
 
   constructor(options: OutboxOptions) {
     this.options = options;
-    this.conditions = options.conditions;
+    this.device = options.device;
     this.schedule = new Schedule(options.clock);
   }
 
@@ -55,10 +60,10 @@ export class Outbox {
     await this.attemptEnded;
   }
 
-  setConditions(conditions: Conditions): void {
-    if (isFreshChance(this.conditions, conditions)) this.schedule.endPauses();
-    this.conditions = conditions;
-    this.attempt?.setConditions(conditions);
+  setDeviceState(device: DeviceState): void {
+    if (isWorthRetryingNow(this.device, device)) this.schedule.endPauses();
+    this.device = device;
+    this.attempt?.setDeviceState(device);
     this.advance();
   }
 
@@ -86,7 +91,7 @@ export class Outbox {
       this.returningId = id;
       try {
         await store.update(id, (current) => {
-          const draft = thawed(current, clock.now());
+          const draft = returnedToDrafts(current, clock.now());
           encodedPath = current.audio?.path;
           if (this.attempt?.dictation.id === id) this.attempt.cancel();
           return draft;
@@ -108,7 +113,7 @@ export class Outbox {
   private advance(): void {
     const { store, clock } = this.options;
     this.cancelTimer?.();
-    if (this.isRunning && !this.attempt && !networkBar(this.conditions)) {
+    if (this.isRunning && !this.attempt && !uploadBlocker(this.device)) {
       const queue = queueOf(store.all()).filter(({ id }) => id !== this.returningId);
       const times = queue.map((dictation) => this.schedule.notBefore(dictation) ?? 0);
       const next = queue[times.indexOf(0)];
@@ -121,9 +126,9 @@ export class Outbox {
   }
 
   private async work(dictation: Dictation): Promise<void> {
-    this.attempt = new Attempt(dictation, this.options, this.conditions, () => this.publish());
+    this.attempt = new Attempt(dictation, this.options, this.device, () => this.publish());
     try {
-      this.heed(await this.attempt.run(), dictation.id);
+      this.applyOutcome(await this.attempt.run(), dictation.id);
     } catch (error) {
       this.schedule.pause(dictation.id);
       this.options.onError(error);
@@ -133,10 +138,11 @@ export class Outbox {
     }
   }
 
-  private heed(outcome: Outcome, id: string): void {
-    if (outcome === "unreachable" || outcome === "vault") return this.schedule.pauseAll(outcome);
+  private applyOutcome(outcome: Outcome, id: string): void {
+    if (outcome === "unreachable" || outcome === "secretsLocked")
+      return this.schedule.pauseAll(outcome);
     this.schedule.obstacle = null;
-    if (outcome === "brokeInBackground" && !this.conditions.foreground) this.schedule.pause(id);
+    if (outcome === "brokeInBackground" && !this.device.foreground) this.schedule.pause(id);
     if (outcome === "refused" && this.isRunning) {
       this.isRunning = false;
       this.options.onRefused();
@@ -144,20 +150,19 @@ export class Outbox {
   }
 
   private publish(): void {
-    const byId: Record<string, Activity> = {};
+    const byId: Record<string, SendProgress> = {};
     for (const dictation of this.isRunning ? queueOf(this.options.store.all()) : []) {
-      const activity = this.activityOf(dictation);
-      if (activity) byId[dictation.id] = activity;
+      const progress = this.progressOf(dictation);
+      if (progress) byId[dictation.id] = progress;
     }
-    this.options.onActivity(byId);
+    this.options.onProgress(byId);
   }
 
-  private activityOf(dictation: Dictation): Activity | null {
+  private progressOf(dictation: Dictation): SendProgress | null {
     const isCurrent = this.attempt?.dictation.id === dictation.id;
     const progress = this.attempt?.progress;
     if (isCurrent && progress) return progress;
-    const reason =
-      networkBar(this.conditions) ?? (progress ? null : this.schedule.obstacle?.reason);
+    const reason = uploadBlocker(this.device) ?? (progress ? null : this.schedule.obstacle?.reason);
     if (reason) return { kind: "waiting", reason };
     if (isCurrent) return { kind: dictation.audio ? "uploading" : "preparing", fraction: 0 };
     const at = this.schedule.notBefore(dictation);

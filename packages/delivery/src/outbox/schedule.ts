@@ -19,7 +19,8 @@ export function queueOf(dictations: readonly Dictation[]): Dictation[] {
 /** Adds the pauses that use up no retry, and so need not outlive the app, to the stored retry times. */
 export class Schedule {
   /** What stopped the last attempt, if it would stop any other too. */
-  obstacle: { reason: "unreachable" | "vault"; pauseMs: number; until: number } | null = null;
+  obstacle: { reason: "unreachable" | "secretsLocked"; pauseMs: number; until: number } | null =
+    null;
   private readonly pausedUntil = new Map<string, number>();
   private readonly clock: Clock;
 
@@ -41,7 +42,7 @@ export class Schedule {
     return ahead.length > 0 ? Math.max(...ahead) : null;
   }
 
-  pauseAll(reason: "unreachable" | "vault"): void {
+  pauseAll(reason: "unreachable" | "secretsLocked"): void {
     const pauseMs = this.obstacle
       ? Math.min(this.obstacle.pauseMs * 2, LONGEST_PAUSE_MS)
       : FIRST_PAUSE_MS;

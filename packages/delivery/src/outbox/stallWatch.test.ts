@@ -14,7 +14,7 @@ test("28.8 MB at 256 kbit/s go in one attempt of 15 minutes", async () => {
   });
   const id = await phone.send();
   await pass(450_000);
-  expect(phone.activity[id]).toEqual({ kind: "uploading", fraction: 0.5 });
+  expect(phone.progress[id]).toEqual({ kind: "uploading", fraction: 0.5 });
   await pass(450_000);
   expect(phone.record(id).state).toBe("sent");
   expect(phone.sendFile).toHaveBeenCalledOnce();

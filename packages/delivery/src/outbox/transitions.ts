@@ -27,7 +27,7 @@ export function frozen(draft: Dictation, recipients: readonly Recipient[], now: 
   };
 }
 
-export function thawed(dictation: Dictation, now: number): Dictation {
+export function returnedToDrafts(dictation: Dictation, now: number): Dictation {
   if (dictation.state === "draft") return dictation;
   if (!canReturnToDrafts(dictation)) {
     throw new Error("The office may already have this dictation, so it cannot go back to Drafts.");
@@ -74,12 +74,12 @@ export function afterFailure(
   const notStored = withLog(current, { mayBeAtOffice: logOf(before).mayBeAtOffice });
   switch (kind) {
     case "unreachable":
-    case "vault":
+    case "secretsLocked":
     case "refused":
       return current.state === "uploading" ? interrupted(notStored) : current;
     case "broken":
     case "unconfirmed":
-      return setBack(current, message, now);
+      return withRetryUsed(current, message, now);
     case "conflict":
       return failed(current, message, now);
     case "rejected":
@@ -91,7 +91,7 @@ export function afterFailure(
 }
 
 /** Uses up a retry, or fails if none is left. */
-function setBack(dictation: Dictation, message: string, now: number): Dictation {
+function withRetryUsed(dictation: Dictation, message: string, now: number): Dictation {
   const { failures } = logOf(dictation);
   const delay = RETRY_DELAYS_MS[failures];
   const counted = withLog(dictation, { failures: failures + 1 });

@@ -30,7 +30,7 @@ beforeEach(() => {
     api: { ...api, getStatus },
     store,
     clock: systemClock,
-    conditions: ONLINE,
+    device: ONLINE,
     onRefused,
     onError,
   });
@@ -56,9 +56,9 @@ async function sent(agoMs = 0): Promise<{ id: string; serverId: string }> {
 }
 
 async function leaveFor(ms: number): Promise<void> {
-  sync.setConditions({ ...ONLINE, foreground: false });
+  sync.setDeviceState({ ...ONLINE, foreground: false });
   await pass(ms);
-  sync.setConditions(ONLINE);
+  sync.setDeviceState(ONLINE);
   await pass();
 }
 
@@ -129,11 +129,11 @@ test.each([{ foreground: false }, { connection: "offline" as const }])(
   "nothing is asked with %j, and polling resumes at once",
   async (change) => {
     await sent(DAY);
-    sync.setConditions({ ...ONLINE, ...change });
+    sync.setDeviceState({ ...ONLINE, ...change });
     sync.start();
     await pass(600_000);
     expect(getStatus).not.toHaveBeenCalled();
-    sync.setConditions(ONLINE);
+    sync.setDeviceState(ONLINE);
     await pass();
     expect(getStatus).toHaveBeenCalledOnce();
   },

@@ -2,7 +2,7 @@
 import { type InTurn, takingTurns } from "@dictation/protocol";
 import { millisecondsInHour } from "date-fns/constants";
 import type { CancelTimer, Clock } from "../clock";
-import { type Conditions, isFreshChance } from "../deviceState";
+import { type DeviceState, isWorthRetryingNow } from "../deviceState";
 import type { DictationStore } from "../dictationStore";
 import type { OfficeApi } from "../office/officeApi";
 import { isOfficeError, noAnswer, OfficeError } from "../office/officeError";
@@ -17,7 +17,7 @@ export interface StatusSyncOptions {
   api: OfficeApi;
   store: DictationStore;
   clock: Clock;
-  conditions: Conditions;
+  device: DeviceState;
   /** The sign-in was refused, and polling has stopped. */
   onRefused(): void;
   /** A poll or the clean-up could not write to the phone. An office that does not answer is no error. */
@@ -31,7 +31,7 @@ export class StatusSync {
   private readonly inTurn: InTurn = takingTurns();
   private readonly refreshes = new Set<AbortController>();
   private poll: AbortController | null = null;
-  private conditions: Conditions;
+  private device: DeviceState;
   private isRunning = false;
   private cleanedAt = -Infinity;
   private warnedAt = -Infinity;
@@ -39,7 +39,7 @@ export class StatusSync {
 
   constructor(options: StatusSyncOptions) {
     this.options = options;
-    this.conditions = options.conditions;
+    this.device = options.device;
   }
 
   start(): void {
@@ -56,9 +56,9 @@ export class StatusSync {
     return this.inTurn(() => Promise.resolve());
   }
 
-  setConditions(conditions: Conditions): void {
-    const askNow = isFreshChance(this.conditions, conditions);
-    this.conditions = conditions;
+  setDeviceState(device: DeviceState): void {
+    const askNow = isWorthRetryingNow(this.device, device);
+    this.device = device;
     if (!askNow) return;
     this.plan.rotateNext();
     void this.tick();
@@ -66,7 +66,7 @@ export class StatusSync {
 
   /** Saves every answer that it gets, then rejects with an `OfficeError` if one was missing. */
   async refresh(): Promise<void> {
-    if (this.conditions.connection === "offline") throw noAnswer();
+    if (this.device.connection === "offline") throw noAnswer();
     const { store, clock } = this.options;
     const refresh = new AbortController();
     this.refreshes.add(refresh);
@@ -80,12 +80,12 @@ export class StatusSync {
 
   private async tick(): Promise<void> {
     this.cancelTimer?.();
-    if (!this.isRunning || !this.conditions.foreground || this.poll) return;
+    if (!this.isRunning || !this.device.foreground || this.poll) return;
     const { store, clock, onError } = this.options;
     const { signal } = (this.poll = new AbortController());
     await this.inTurn(async () => {
       await this.cleanUp(signal);
-      if (this.conditions.connection === "offline") return;
+      if (this.device.connection === "offline") return;
       const failures = await this.askAbout(this.plan.next(store.all(), clock.now()), signal);
       const unsaved = failures.find(({ kind }) => kind === "local");
       // A full disk fails every poll, and the author need not hear of it every few seconds.

@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "../../hooks/useAccount";
 import { useFileUri } from "../../hooks/useFileUri";
 import { deniedSources, pickPhotos, type PhotoSource } from "../../services/device/photoPicker";
-import { host } from "../../services/device/platformInfo";
+import { platformInfo } from "../../services/device/platformInfo";
 import {
   NOT_AN_IMAGE,
   attachPhotos,
@@ -25,7 +25,7 @@ import { Tap } from "../../ui/Tap";
 
 /** A draft's photos: add from the camera or the library, tap to delete. */
 export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }): ReactNode {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const underWay = useValue(() => photosUnderWay$[id]!.get()) ?? 0;
   const foreground = useValue(foreground$);
   const [denied, setDenied] = useState({ camera: false, library: false });
@@ -39,7 +39,7 @@ export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }
     const uris = await pickPhotos(source, room).catch((error: unknown) =>
       Promise.reject(new Error(source === "library" ? NOT_AN_IMAGE : messageOf(error))),
     );
-    if (uris) return attachPhotos(library, id, uris);
+    if (uris) return attachPhotos(dictations, id, uris);
     setDenied({ ...denied, camera: true });
     if (!denied.library) await add("library");
   }
@@ -50,14 +50,14 @@ export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }
       message: "It is removed from this dictation.",
       action: "Delete",
     });
-    if (agreed) await removePhoto(library, id, photo);
+    if (agreed) await removePhoto(dictations, id, photo);
   }
 
   function hint(): string | undefined {
     if (underWay > 0) return `Adding ${counted(underWay, "photo")}…`;
     if (room <= 0) return `Limit reached: a dictation has at most ${LIMITS.photos} photos.`;
-    if (denied.camera) return `Camera access is off. ${host.permissionHelp}`;
-    if (denied.library) return `Photo library access is off. ${host.permissionHelp}`;
+    if (denied.camera) return `Camera access is off. ${platformInfo.permissionHelp}`;
+    if (denied.library) return `Photo library access is off. ${platformInfo.permissionHelp}`;
   }
 
   return (

@@ -21,7 +21,7 @@ export function DraftRow({ id }: { id: string }): ReactNode {
 }
 
 function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const row = useRef<SwipeableMethods>(null);
   // A mouse that swipes also clicks when it lets go.
   const isSwiped = useRef(false);
@@ -35,7 +35,7 @@ function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
         action: "Delete",
       });
       row.current?.close();
-      if (agreed) await deleteDictation(library, draft.id);
+      if (agreed) await deleteDictation(dictations, draft.id);
     });
 
   return (
@@ -81,6 +81,6 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     marginLeft: theme.space.sm,
     borderRadius: theme.radius.card,
-    backgroundColor: theme.colors.errorWash,
+    backgroundColor: theme.colors.errorTint,
   },
 }));

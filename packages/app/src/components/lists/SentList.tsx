@@ -19,9 +19,9 @@ export function SentList({
   list: "sent" | "memos";
   empty: ReactElement;
 }): ReactNode {
-  const { library, outbox, status } = useAccount();
+  const { dictations, outbox, status } = useAccount();
   const ids = useListIds(list);
-  const complete = useValue(library.complete$);
+  const complete = useValue(dictations.complete$);
   const [refreshing, run] = useTask();
 
   function refresh(): void {

@@ -12,7 +12,7 @@ import { Key } from "./Key";
 
 /** Whom the dictation is for and about, with the way to its details and its priority. */
 export function DraftBar({ draft }: { draft: Dictation }): ReactNode {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const { id, priority, barcode } = draft;
   return (
     <View style={styles.bar}>
@@ -27,7 +27,7 @@ export function DraftBar({ draft }: { draft: Dictation }): ReactNode {
         icon={priority ? "flag" : "flag-outline"}
         ink={priority ? "caution" : "text"}
         onPress={() =>
-          library.editDraft(id, (it) => ({ priority: !it.priority })).catch(reportProblem)
+          dictations.editDraft(id, (it) => ({ priority: !it.priority })).catch(reportProblem)
         }
       />
       <Key

@@ -14,7 +14,7 @@ function useHasRange(): boolean {
 }
 
 /** Shown once there is a mark. It is the card's top row, so that no other key moves when it comes. */
-export function TrialKeys(): ReactNode {
+export function PreviewKeys(): ReactNode {
   const hasMark = useRecorderView(({ marks }) => marks.start !== null || marks.end !== null);
   const hasRange = useHasRange();
   if (!hasMark) return null;

@@ -18,11 +18,11 @@ import { MainKeys } from "./TransportKeys";
 
 /** A small recorder on the one memo that has not been sent yet. */
 export function MemoRecorder(): ReactNode {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const [id] = useListIds("memoDrafts");
   useEffect(() => {
-    if (!id) ensureMemoDraft(library).catch(reportProblem);
-  }, [library, id]);
+    if (!id) ensureMemoDraft(dictations).catch(reportProblem);
+  }, [dictations, id]);
   return id ? <OpenMemo key={id} id={id} /> : null;
 }
 

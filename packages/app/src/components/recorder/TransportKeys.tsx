@@ -60,7 +60,7 @@ export function MainKeys(): ReactNode {
         command={{ type: listening ? "stop" : "play" }}
       />
       <Key
-        {...(pushToTalk ? { ground: `${tone}Wash`, ink: tone } : main)}
+        {...(pushToTalk ? { ground: `${tone}Tint`, ink: tone } : main)}
         label={isTaking ? "Pause" : "Record"}
         icon={isTaking ? "pause" : "microphone"}
         onPress={() => recorder.send({ type: isTaking ? "pause" : "record" })}

@@ -1,6 +1,6 @@
 import type { Dictation } from "@dictation/delivery";
 import type { ReactNode } from "react";
-import { useActivity } from "../../hooks/useAccount";
+import { useSendProgress } from "../../hooks/useAccount";
 import { statusOf } from "../../state/sending/statusWording";
 import { Chip } from "../../ui/Chip";
 import { Line } from "../../ui/Layout";
@@ -9,7 +9,7 @@ import { Txt } from "../../ui/Txt";
 import { Age } from "../lists/DictationCard";
 
 export function DeliveryStatus({ dictation }: { dictation: Dictation }): ReactNode {
-  const { label, tone, detail, progress } = statusOf(dictation, useActivity(dictation.id));
+  const { label, tone, detail, progress } = statusOf(dictation, useSendProgress(dictation.id));
   return (
     <>
       <Line wrap>

@@ -11,25 +11,25 @@ import { Txt } from "../../ui/Txt";
 
 /** The office's text. A memo's can be corrected here; the correction stays on this device. */
 export function RecognizedText({ dictation }: { dictation: Dictation }): ReactNode {
-  const { library } = useAccount();
+  const { dictations } = useAccount();
   const [stored, setStored] = useState<string | null>(null);
   const [typed, setTyped] = useState<string | null>(null);
   const [copied, setCopied] = useState<string | null>(null);
 
   // The office may send a new text with each change of the record.
   useEffect(() => {
-    library
+    dictations
       .readText(dictation.id, "edited")
-      .then((edited) => edited ?? library.readText(dictation.id, "recognized"))
+      .then((edited) => edited ?? dictations.readText(dictation.id, "recognized"))
       .then(setStored, reportProblem);
-  }, [library, dictation]);
+  }, [dictations, dictation]);
 
   const text = typed ?? stored;
   if (text === null) return null;
 
   function edit(edited: string): void {
     setTyped(edited);
-    library.saveText(dictation.id, edited, "edited").catch(reportProblem);
+    dictations.saveText(dictation.id, edited, "edited").catch(reportProblem);
   }
 
   return (

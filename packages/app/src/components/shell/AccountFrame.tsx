@@ -20,9 +20,9 @@ export function AccountFrame({ children }: PropsWithChildren): ReactNode {
 
 /** A screen that locks would end a take, and suspend the encoder. */
 function AwakeWhileBusy(): ReactNode {
-  const { activity$ } = useAccount();
+  const { sendProgress$ } = useAccount();
   const isBusy = useValue(
-    () => takeRunning$.get() || Object.values(activity$.get()).some((it) => "fraction" in it),
+    () => takeRunning$.get() || Object.values(sendProgress$.get()).some((it) => "fraction" in it),
   );
   return isBusy && <Awake />;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { host } from "../../services/device/platformInfo";
+import { platformInfo } from "../../services/device/platformInfo";
 import { reportProblem } from "../../state/session/problems";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Layout";
@@ -13,9 +13,12 @@ export function Denied({ title, reason }: { title: string; reason: string }): Re
         {title}
       </Txt>
       <Txt kind="detail" color="muted">
-        {reason} {host.permissionHelp}
+        {reason} {platformInfo.permissionHelp}
       </Txt>
-      <Button label="Open settings" onPress={() => host.openSettings().catch(reportProblem)} />
+      <Button
+        label="Open settings"
+        onPress={() => platformInfo.openSettings().catch(reportProblem)}
+      />
     </Card>
   );
 }

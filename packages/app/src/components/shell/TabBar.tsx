@@ -15,7 +15,7 @@ export function TabBar(): ReactNode {
       iconColor={{ default: colors.muted }}
       labelStyle={{ default: { color: colors.muted } }}
       backgroundColor={colors.bar}
-      indicatorColor={colors.accentWash}
+      indicatorColor={colors.accentTint}
       badgeBackgroundColor={colors.caution}
       badgeTextColor={colors.onAccent}
       labelVisibilityMode="labeled"

@@ -1,9 +1,9 @@
 /** Small facts about where the app is running. */
 import { SIGN_IN } from "@dictation/protocol";
 import { openSettings } from "expo-linking";
-import type { Host } from "../contracts";
+import type { PlatformInfo } from "../contracts";
 
-export const host: Host = {
+export const platformInfo: PlatformInfo = {
   suggestedAddress: "",
   signInClient: SIGN_IN.phone,
   openSettings,

@@ -1,11 +1,11 @@
 import { SIGN_IN } from "@dictation/protocol";
 import { prepareZXingModule } from "barcode-detector";
-import type { Host } from "../contracts";
+import type { PlatformInfo } from "../contracts";
 
 // The camera's barcode decoder would otherwise come from a public CDN.
 prepareZXingModule({ overrides: { locateFile: () => "/zxing_reader.wasm" } });
 
-export const host: Host = {
+export const platformInfo: PlatformInfo = {
   suggestedAddress: location.origin,
   signInClient: {
     clientId: SIGN_IN.browser.clientId,

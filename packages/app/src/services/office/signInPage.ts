@@ -2,7 +2,7 @@ import type { Authorization, OfficeAddress } from "@dictation/delivery";
 import { SIGN_IN } from "@dictation/protocol";
 import { AuthRequest, Prompt } from "expo-auth-session";
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import { host } from "../device/platformInfo";
+import { platformInfo } from "../device/platformInfo";
 
 /** In the browser, the sign-in popup ends on this app. It hands the code to its opener and is closed. */
 export const isSignInPopup: boolean = maybeCompleteAuthSession().type === "success";
@@ -22,7 +22,7 @@ export function redirectSystemPath({
 /** Shows the office's own sign-in page. Null if the user cancels. */
 export async function showSignInPage(office: OfficeAddress): Promise<Authorization | null> {
   const request = new AuthRequest({
-    ...host.signInClient,
+    ...platformInfo.signInClient,
     scopes: [...SIGN_IN.scopes],
     // `login` asks for the password even if the browser remembers someone. OIDC grants a refresh
     // token only with `consent`.
@@ -34,5 +34,5 @@ export async function showSignInPage(office: OfficeAddress): Promise<Authorizati
   if (result.type === "error" || !code || !request.codeVerifier) {
     throw new Error("Sign-in failed. Try again, or ask your office.");
   }
-  return { ...host.signInClient, code, codeVerifier: request.codeVerifier };
+  return { ...platformInfo.signInClient, code, codeVerifier: request.codeVerifier };
 }

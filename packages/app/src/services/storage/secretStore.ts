@@ -1,4 +1,4 @@
-import type { Vault } from "@dictation/delivery";
+import type { SecretStore } from "@dictation/delivery";
 import * as SecureStore from "expo-secure-store";
 import { fileAt, writableFileAt } from "./dataFolder";
 
@@ -13,7 +13,7 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
  */
 const OWN_KEYS_FOLDER = "vault-keys";
 
-export const vault: Vault = {
+export const secretStore: SecretStore = {
   async read(key: string): Promise<string | null> {
     const isOwn = fileAt(`${OWN_KEYS_FOLDER}/${key}`).exists;
     return isOwn ? SecureStore.getItemAsync(key, OPTIONS) : null;

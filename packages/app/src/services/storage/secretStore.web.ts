@@ -1,7 +1,7 @@
-import type { Vault } from "@dictation/delivery";
+import type { SecretStore } from "@dictation/delivery";
 import { del, get, set } from "idb-keyval";
 
-export const vault: Vault = {
+export const secretStore: SecretStore = {
   read: async (key) => (await get<string>(key)) ?? null,
   write: (key, secret) => set(key, secret),
   remove: (key) => del(key),

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { expect, test, vi } from "vitest";
-import { Library } from "./dictations";
-import { newDraft } from "./emptyDraft";
+import { Dictations } from "./dictations";
+import { emptyDraft } from "./emptyDraft";
 import { RecordStore } from "./recordStore";
 
 function phone() {
@@ -17,22 +17,22 @@ function phone() {
     setItem: vi.fn(async (key, value) => void rows.set(key, value)),
     removeItem: vi.fn(async (key) => void rows.delete(key)),
   };
-  const library = (root = "accounts/a") => new Library(new RecordStore(keys, disk, root));
+  const open = (root = "accounts/a") => new Dictations(new RecordStore(keys, disk, root));
   async function launch(root) {
-    const opened = library(root);
+    const opened = open(root);
     await opened.loadOpen();
     return Object.assign(opened, { report: await opened.loadRest() });
   }
-  return { rows, disk, keys, library, launch };
+  return { rows, disk, keys, open, launch };
 }
 
-const draft = (quality = "standard") => newDraft(randomUUID(), "blank", quality, new Date());
+const draft = (quality = "standard") => emptyDraft(randomUUID(), "blank", quality, new Date());
 const delivered = () => ({ ...draft(), state: "sent", serverId: randomUUID() });
 
 test("of 2,000 dictations with long texts, launch reads only the open one, and a damaged one is reported and restored", async () => {
-  const { rows, disk, keys, library } = phone();
+  const { rows, disk, keys, open } = phone();
   const sent = Array.from({ length: 1999 }, delivered);
-  const first = library();
+  const first = open();
   // Listing a folder of the memory disk looks at every file, and these folders are known to be new.
   const list = vi.spyOn(disk, "list").mockResolvedValue([]);
   for (const dictation of [...sent, draft()]) {
@@ -44,7 +44,7 @@ test("of 2,000 dictations with long texts, launch reads only the open one, and a
   await disk.append(`accounts/a/${id}/audio.m4a`, new Uint8Array(9));
   rows.set(`accounts/a/delivered/${id}`, '{"version":1,"dicta');
 
-  const second = library();
+  const second = open();
   await second.loadOpen();
   expect(keys.getItem).toHaveBeenCalledTimes(1);
   expect(await second.loadRest()).toEqual({ damaged: 1, restored: 1 });
@@ -101,25 +101,27 @@ test("a kill while a record moves to the delivered shelf does not queue it again
 
 test("a change that cannot be saved is reported and not shown", async () => {
   const { keys, launch } = phone();
-  const library = await launch();
-  const { id } = await library.add(draft());
+  const dictations = await launch();
+  const { id } = await dictations.add(draft());
   keys.setItem.mockRejectedValueOnce(new Error("SQLITE_FULL"));
-  await expect(library.editDraft(id, () => ({ title: "New" }))).rejects.toThrow(
+  await expect(dictations.editDraft(id, () => ({ title: "New" }))).rejects.toThrow(
     "could not be saved",
   );
-  expect(library.get(id).title).toBe("Dictation");
+  expect(dictations.get(id).title).toBe("Dictation");
 });
 
 test("changes made at once all land, and a sent dictation takes none", async () => {
   const { launch } = phone();
-  const library = await launch();
-  const { id } = await library.add(draft());
+  const dictations = await launch();
+  const { id } = await dictations.add(draft());
   await Promise.all(
     [{ title: "A" }, { priority: true }, { state: "queued" }].map((change) =>
-      library.editDraft(id, () => change),
+      dictations.editDraft(id, () => change),
     ),
   );
-  await expect(library.editDraft(id, () => ({ title: "B" }))).rejects.toThrow("cannot be changed");
+  await expect(dictations.editDraft(id, () => ({ title: "B" }))).rejects.toThrow(
+    "cannot be changed",
+  );
   expect((await launch()).get(id)).toMatchObject({ title: "A", priority: true });
 });
 

@@ -16,7 +16,7 @@ export type TextKind = "recognized" | "edited";
 const textSchema = z.object({ version: z.literal(1), text: z.string() });
 
 /** One account's dictations in memory. A change shows only once it is saved. */
-export class Library implements DictationStore {
+export class Dictations implements DictationStore {
   readonly records$ = observable<Record<string, Dictation>>({});
   /** False while delivered dictations are still being read. */
   readonly complete$ = observable(false);

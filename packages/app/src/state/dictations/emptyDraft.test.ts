@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { idsIn, newDraft } from "./emptyDraft";
+import { idsIn, emptyDraft } from "./emptyDraft";
 
 const LETTER = {
   id: "letter",
@@ -9,7 +9,7 @@ const LETTER = {
   fields: ["Client"],
 };
 const make = (id, source, minute = 0) =>
-  newDraft(id, source, "standard", new Date(minute * 60_000));
+  emptyDraft(id, source, "standard", new Date(minute * 60_000));
 
 test("a draft starts from its template, with recognition on if that has a vocabulary", () => {
   expect(make("a", LETTER)).toMatchObject({

@@ -4,7 +4,12 @@ import { LIMITS, type Template } from "@dictation/protocol";
 
 export type DraftSource = Template | "blank" | "memo";
 
-export function newDraft(id: string, source: DraftSource, quality: Quality, now: Date): Dictation {
+export function emptyDraft(
+  id: string,
+  source: DraftSource,
+  quality: Quality,
+  now: Date,
+): Dictation {
   const template = typeof source === "string" ? null : source;
   const name = template?.name ?? (source === "memo" ? "Memo" : "Dictation");
   const vocabulary = template?.defaultVocabulary ?? "none";

@@ -2,7 +2,7 @@ import { dictationSchema, type Dictation } from "@dictation/delivery";
 import { openRevisions, parseJson, type Disk } from "@dictation/storage";
 import { z } from "zod";
 import type { KeyValues } from "../../services/contracts";
-import { newDraft } from "./emptyDraft";
+import { emptyDraft } from "./emptyDraft";
 
 /** The key tells the few records that launch needs from the many that are already at the office. */
 export type Shelf = "open" | "delivered";
@@ -72,7 +72,7 @@ export class RecordStore {
     const names = await this.disk.list(folder);
     if (names.every((name) => name === "record")) return null;
     const quality = names.includes("recording-high") ? "high" : "standard";
-    const draft = { ...newDraft(id, "blank", quality, new Date()), title: "Recovered dictation" };
+    const draft = { ...emptyDraft(id, "blank", quality, new Date()), title: "Recovered dictation" };
     for (const name of await this.disk.list(`${folder}/photos`)) {
       const path = `${folder}/photos/${name}`;
       draft.attachments.push({

@@ -5,7 +5,7 @@ import { usableCodecs, messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/proto
 import { SCRATCH_FOLDER } from "@dictation/storage";
 import { encodeAac } from "../../services/audio/encoder";
 import { disk } from "../../services/storage/files";
-import type { Library } from "../dictations/dictations";
+import type { Dictations } from "../dictations/dictations";
 import { withRecording } from "../recorder/recordings";
 
 /** The encoder reports no progress, so rendering fills only this much of the bar. */
@@ -13,13 +13,13 @@ const RENDER_SHARE = 0.5;
 const NO_ROOM =
   "There is not enough free storage to prepare this dictation. Free some, then retry.";
 
-export function audioPreparer(library: Library): PrepareAudio {
+export function audioPreparer(dictations: Dictations): PrepareAudio {
   return ({ id, quality }, { codecs, signal, onProgress }) =>
-    withRecording(library, id, async ({ place, history, length }) => {
+    withRecording(dictations, id, async ({ place, history, length }) => {
       const { bitrate } = AUDIO_FORMATS[quality];
       const seconds = length / place.sampleRate;
       const wavPath = `${SCRATCH_FOLDER}/${id}.wav`;
-      const path = `${library.folderOf(id)}/audio.m4a`;
+      const path = `${dictations.folderOf(id)}/audio.m4a`;
       const lacksRoom = async (): Promise<boolean> =>
         (await disk.freeBytes()) < byteOffsetOf(length) + (seconds * bitrate) / 8 + RESERVE_BYTES;
 

@@ -1,5 +1,10 @@
 /** The words and the colour for where a dictation stands. */
-import { type Activity, isInQueue, type Dictation, type DictationState } from "@dictation/delivery";
+import {
+  type SendProgress,
+  isInQueue,
+  type Dictation,
+  type DictationState,
+} from "@dictation/delivery";
 import { lightFormat } from "date-fns/lightFormat";
 import type { Tone } from "../../ui/palette";
 
@@ -24,32 +29,32 @@ const WAITING_REASONS = {
   offline: "You are offline. It goes by itself when you are back.",
   wifiOnly: "Wi-Fi only is on. It goes by itself on Wi-Fi.",
   unreachable: "The office does not answer. It goes by itself when it does.",
-  vault: "Your sign-in cannot be read just now. It goes once the phone is unlocked.",
+  secretsLocked: "Your sign-in cannot be read just now. It goes once the phone is unlocked.",
 };
 
-export function statusOf({ state, errorMessage }: Dictation, activity?: Activity): Status {
+export function statusOf({ state, errorMessage }: Dictation, progress?: SendProgress): Status {
   if (state === "failed") return { ...STATES.failed, detail: errorMessage ?? undefined };
-  if (!activity || !isInQueue({ state })) return STATES[state];
-  switch (activity.kind) {
+  if (!progress || !isInQueue({ state })) return STATES[state];
+  switch (progress.kind) {
     case "preparing":
       return {
         label: "Preparing",
         tone: "notice",
         detail: "Keep the app open while the audio is compressed.",
-        progress: activity.fraction,
+        progress: progress.fraction,
       };
     case "uploading":
-      return { ...STATES.uploading, progress: activity.fraction };
+      return { ...STATES.uploading, progress: progress.fraction };
     case "retrying":
       return {
         ...STATES.queued,
-        detail: `The upload did not get through. Next try at ${lightFormat(activity.at, "HH:mm:ss")}.`,
+        detail: `The upload did not get through. Next try at ${lightFormat(progress.at, "HH:mm:ss")}.`,
       };
     case "waiting":
       return {
-        label: activity.reason === "vault" ? STATES.queued.label : "Waiting for network",
+        label: progress.reason === "secretsLocked" ? STATES.queued.label : "Waiting for network",
         tone: "caution",
-        detail: WAITING_REASONS[activity.reason],
+        detail: WAITING_REASONS[progress.reason],
       };
   }
 }

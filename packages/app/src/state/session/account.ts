@@ -3,7 +3,7 @@ import {
   Outbox,
   StatusSync,
   systemClock,
-  type Activity,
+  type SendProgress,
   type OfficeApi,
 } from "@dictation/delivery";
 import { observable, observe, type Observable } from "@legendapp/state";
@@ -11,19 +11,19 @@ import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { disk } from "../../services/storage/files";
 import { keyValues } from "../../services/storage/keyValues";
 import { counted } from "../../ui/format";
-import { Library } from "../dictations/dictations";
+import { Dictations } from "../dictations/dictations";
 import { RecordStore } from "../dictations/recordStore";
 import { recoverDrafts } from "../recorder/recordings";
 import { audioPreparer } from "../sending/prepareAudio";
-import { currentConditions } from "./deviceState";
+import { currentDeviceState } from "./deviceState";
 import { reportProblem } from "./problems";
 
 export interface Account {
   api: OfficeApi;
-  library: Library;
+  dictations: Dictations;
   outbox: Outbox;
   status: StatusSync;
-  activity$: Observable<Record<string, Activity>>;
+  sendProgress$: Observable<Record<string, SendProgress>>;
   close(): Promise<void>;
 }
 
@@ -44,15 +44,17 @@ export async function openAccount({
     CryptoDigestAlgorithm.SHA256,
     `${serverUrl}\n${authorCode}`,
   );
-  const library = new Library(new RecordStore(keyValues, disk, `accounts/${owner.slice(0, 32)}`));
-  await library.loadOpen();
+  const dictations = new Dictations(
+    new RecordStore(keyValues, disk, `accounts/${owner.slice(0, 32)}`),
+  );
+  await dictations.loadOpen();
 
-  const activity$ = observable<Record<string, Activity>>({});
+  const sendProgress$ = observable<Record<string, SendProgress>>({});
   const shared = {
     api,
-    store: library,
+    store: dictations,
     clock: systemClock,
-    conditions: currentConditions(),
+    device: currentDeviceState(),
     onRefused,
     onError: reportProblem,
   };
@@ -60,22 +62,22 @@ export async function openAccount({
   const outbox = new Outbox({
     ...shared,
     authorCode,
-    prepareAudio: audioPreparer(library),
-    onActivity: (byId) => activity$.set(byId),
+    prepareAudio: audioPreparer(dictations),
+    onProgress: (byId) => sendProgress$.set(byId),
   });
   const stopObserving = observe(() => {
-    outbox.setConditions(currentConditions());
-    status.setConditions(currentConditions());
+    outbox.setDeviceState(currentDeviceState());
+    status.setDeviceState(currentDeviceState());
   });
 
   async function loadRest(): Promise<void> {
-    const { damaged, restored } = await library.loadRest().finally(() => status.start());
+    const { damaged, restored } = await dictations.loadRest().finally(() => status.start());
     if (damaged === 0) return;
     reportProblem(
       `${counted(damaged, "dictation record")} could not be read. ${restored} came back from the files on this device.`,
     );
     outbox.syncNow();
-    void recoverDrafts(library);
+    void recoverDrafts(dictations);
   }
 
   // Drafts is usable while these run.
@@ -83,12 +85,12 @@ export async function openAccount({
     outbox.start().catch(reportProblem),
     loadRest().catch(reportProblem),
   ]);
-  void recoverDrafts(library);
+  void recoverDrafts(dictations);
 
   async function close(): Promise<void> {
     stopObserving();
     await Promise.all([outbox.stop(), started.then(() => status.stop())]);
   }
 
-  return { api, library, outbox, status, activity$, close };
+  return { api, dictations, outbox, status, sendProgress$, close };
 }

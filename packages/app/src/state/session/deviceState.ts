@@ -1,5 +1,5 @@
 /** The network and the foreground, as observables. */
-import type { Conditions, Connection } from "@dictation/delivery";
+import type { DeviceState, Connection } from "@dictation/delivery";
 import { observable } from "@legendapp/state";
 import {
   NetworkStateType,
@@ -14,7 +14,7 @@ import { settings } from "./settings";
 const connection$ = observable<Connection>("offline");
 export const foreground$ = observable(true);
 
-export function currentConditions(): Conditions {
+export function currentDeviceState(): DeviceState {
   return {
     connection: connection$.get(),
     foreground: foreground$.get(),
@@ -22,7 +22,7 @@ export function currentConditions(): Conditions {
   };
 }
 
-export function watchConditions(): void {
+export function watchDeviceState(): void {
   const recheck = (): void => void getNetworkStateAsync().then(noteNetwork, reportProblem);
   addNetworkStateListener(noteNetwork);
   AppState.addEventListener("change", (state) => {

@@ -2,7 +2,7 @@ import { OfficeError } from "@dictation/delivery";
 import { SCRATCH_FOLDER } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import { claimStorage, disk } from "../../services/storage/files";
-import { watchConditions } from "./deviceState";
+import { watchDeviceState } from "./deviceState";
 import { currentAccount, link, refreshPairing, resumeLink } from "./link";
 import { reportProblem } from "./problems";
 import { settings } from "./settings";
@@ -15,7 +15,7 @@ export async function launch(): Promise<void> {
   launch$.set("loading");
   try {
     await claimStorage(() => launch$.set("otherTab"));
-    watchConditions();
+    watchDeviceState();
     await Promise.all([settings.load(), link.load(), disk.remove(SCRATCH_FOLDER)]);
     await resumeLink();
   } catch (error) {

@@ -16,7 +16,7 @@ import { z } from "zod";
 import { showSignInPage } from "../../services/office/signInPage";
 import { sendFile } from "../../services/office/upload";
 import { disk } from "../../services/storage/files";
-import { vault } from "../../services/storage/secretStore";
+import { secretStore } from "../../services/storage/secretStore";
 import { takeRunning$ } from "../recorder/recordings";
 import { openAccount, type Account } from "./account";
 import { reportProblem } from "./problems";
@@ -26,7 +26,7 @@ const linkSchema = z.object({
   /** Which screen asks for what is missing, while there is no pairing. */
   step: z.enum(["address", "signIn"]),
   office: officeAddressSchema.nullable(),
-  /** Whether the vault holds a sign-in at that office. */
+  /** Whether the secret store holds a sign-in at that office. */
   signedIn: z.boolean(),
   pairing: pairReplySchema.nullable(),
   linkedAt: timestampSchema.nullable(),
@@ -151,7 +151,7 @@ async function showingProblem(step: () => Promise<void>): Promise<void> {
 }
 
 function tokensFor(office: OfficeAddress): Tokens {
-  return new Tokens({ office, vault, fetch, clock: systemClock });
+  return new Tokens({ office, secretStore, fetch, clock: systemClock });
 }
 
 function apiFor(office: OfficeAddress): OfficeApi {
