@@ -1,4 +1,5 @@
 /** Finds a Chromium for the browser tests and the benchmarks. */
+
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { chromium } from "@playwright/test";

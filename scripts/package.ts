@@ -1,4 +1,5 @@
 /** `npm run package`: one tarball with the stand-in office and the browser app, and no dependencies. */
+
 import { execFileSync } from "node:child_process";
 import { cp, mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";

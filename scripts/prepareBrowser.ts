@@ -1,4 +1,5 @@
 /** Provides what the browser tests need: the built app and a Chromium. */
+
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";

@@ -1,4 +1,5 @@
 /** `npm start`: the stand-in office, serving an up-to-date browser app. */
+
 import { runCli } from "@dictation/office";
 import { ensureWebBuild } from "./webBuild";
 

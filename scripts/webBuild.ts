@@ -1,4 +1,5 @@
 /** Builds the browser app, unless the last build was made from the same sources. */
+
 import { execFile } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";

@@ -12,6 +12,7 @@ module.exports = {
   testTimeout: 300_000,
   projects: ["jest-expo/ios", "jest-expo/android"].map((preset) => ({
     preset,
+    displayName: preset.replace("jest-expo/", ""),
     transform: compilingTransform(preset),
     testMatch: ["<rootDir>/phoneTests/**/*.test.{ts,tsx}"],
     resolver: "react-native-reanimated/jest/resolver",

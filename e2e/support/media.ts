@@ -1,4 +1,5 @@
 /** What the fake microphone hears and the fake camera sees, and how to read the audio back. */
+
 import { bytesOf, wavHeader } from "@dictation/audio";
 import { encode } from "uqr";
 

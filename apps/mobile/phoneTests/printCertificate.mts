@@ -1,4 +1,5 @@
 /** Runs in a process of its own, because Jest cannot load the ES modules that make certificates. */
+
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";

@@ -1,4 +1,5 @@
 /** Puts the fakes where the native modules would be, so that each library's own JavaScript runs. */
+
 import { afterAll, afterEach, beforeEach, expect, jest } from "@jest/globals";
 import * as phone from "./fakes";
 import { ExpoAudio } from "./fakes/audio";

@@ -1,4 +1,5 @@
 /** The stand-in's staff. All of them share one password. */
+
 import { createHash, timingSafeEqual } from "node:crypto";
 import type { Recipient, Template } from "@dictation/protocol";
 import { z } from "zod";

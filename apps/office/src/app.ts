@@ -1,4 +1,5 @@
 /** Sign-in, the API, the desk and the browser app, all on one origin. */
+
 import type { ErrorReply } from "@dictation/protocol";
 import { Hono } from "hono";
 import { errorReply } from "./api/errorReply";

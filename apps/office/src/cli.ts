@@ -1,4 +1,5 @@
 /** The command behind `npm start` and the packaged server. */
+
 import { resolve } from "node:path";
 import { renderUnicodeCompact } from "uqr";
 import { AUTHORS, SECRETARY } from "./accounts";

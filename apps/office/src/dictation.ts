@@ -1,4 +1,5 @@
 /** A dictation as the office keeps it, and how it may change. */
+
 import {
   officeStateSchema,
   type OfficeState,

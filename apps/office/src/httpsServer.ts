@@ -1,4 +1,5 @@
 /** The TLS listener. */
+
 import { once } from "node:events";
 import { createServer } from "node:https";
 import type { AddressInfo } from "node:net";

@@ -1,4 +1,5 @@
 /** The command line, checked and turned into the office's options. */
+
 import { readFileSync } from "node:fs";
 import { createSecureContext } from "node:tls";
 import { parseArgs } from "node:util";

@@ -1,4 +1,5 @@
 /** Opens the data folder and puts the office on its port. */
+
 import { isIPv6 } from "node:net";
 import { resolve } from "node:path";
 import { urlToHttpOptions } from "node:url";

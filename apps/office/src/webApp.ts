@@ -1,4 +1,5 @@
 /** Serves the browser build of the app. */
+
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono, type Context } from "hono";
 import { webAppHeaders } from "./pages/guards";

@@ -1,4 +1,5 @@
 /** Real, silent AAC-LC files, made without an encoder. */
+
 import {
   BufferTarget,
   EncodedAudioPacketSource,

@@ -1,4 +1,5 @@
 /** The phone client's side of the authorization code flow. */
+
 import { createHash, randomBytes } from "node:crypto";
 import { SIGN_IN } from "@dictation/protocol";
 import type { Visitor } from "./visitor";

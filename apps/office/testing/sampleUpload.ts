@@ -1,4 +1,5 @@
 /** Valid uploads for the office's own tests to send, whole or spoiled. */
+
 import { createHash, randomBytes, randomUUID } from "node:crypto";
 import { receiptSchema, type UploadMetadata } from "@dictation/protocol";
 import { aacFile } from "./aacFile";

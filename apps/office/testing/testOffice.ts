@@ -1,5 +1,6 @@
-import { createHash, X509Certificate } from "node:crypto";
 /** The real office server, started inside a test on a free loopback port. */
+
+import { createHash, X509Certificate } from "node:crypto";
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";

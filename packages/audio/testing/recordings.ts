@@ -1,4 +1,5 @@
 /** Makes and reads recordings without a microphone or a speaker. */
+
 import { bytesOf, wavHeader, type Recording } from "../src";
 import type { Placement } from "../src/edit/editList";
 import { render } from "../src/playback/render";

@@ -1,4 +1,5 @@
 /** What the outbox remembers about a dictation across restarts. Times are by the phone's clock. */
+
 import { timestampSchema } from "@dictation/protocol";
 import { z } from "zod";
 import type { Dictation } from "./dictation";

@@ -1,4 +1,5 @@
 /** The phone's situation, and what the outbox reports in return. */
+
 import type { Connection } from "./platform";
 
 export type DeviceState = { connection: Connection; wifiOnly: boolean; foreground: boolean };

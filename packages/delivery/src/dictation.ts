@@ -1,3 +1,5 @@
+/** A dictation as the phone keeps it. Paths are relative to the app's data folder. */
+
 import {
   detailsSchema,
   encodedAudioSchema,
@@ -5,7 +7,6 @@ import {
   photoSchema,
   timestampSchema,
 } from "@dictation/protocol";
-/** A dictation as the phone keeps it. Paths are relative to the app's data folder. */
 import { z } from "zod";
 import { deliveryLogSchema } from "./deliveryLog";
 
@@ -36,6 +37,8 @@ export const dictationSchema = detailsSchema.extend({
   /** Set while the author has yet to be told that audio came back after a crash. */
   recovered: z.boolean(),
   attachments: z.array(photoSchema.extend({ path: z.string() })),
+  /** The edit list as it stood at Send, in the recorder's own words. Nothing else is rendered. */
+  frozenEdits: z.string().optional(),
   /** The encoded file, made once after Send. Null before that and after the clean-up. */
   audio: encodedAudioSchema.extend({ path: z.string() }).nullable(),
   /** Null for a draft. */

@@ -1,4 +1,5 @@
 /** A loopback proxy in front of a test office, which spoils requests on real sockets. */
+
 import { once } from "node:events";
 import type { IncomingMessage, ServerResponse } from "node:http";
 import { createServer, request } from "node:https";

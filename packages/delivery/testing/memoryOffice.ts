@@ -1,4 +1,5 @@
 /** An office that keeps its records in memory. The contract suite holds it to the real one. */
+
 import { createHash } from "node:crypto";
 import {
   type OfficeState,

@@ -1,5 +1,5 @@
-import { takingTurns } from "@dictation/protocol";
 import type { Disk } from "@dictation/storage";
+import AsyncLock from "async-lock";
 import type { DictationStore } from "../src";
 import { type Dictation, dictationSchema } from "../src/dictation";
 
@@ -8,7 +8,7 @@ export class MemoryStore implements DictationStore {
   texts = new Map<string, string>();
   /** Runs before each save, which it can delay or fail. */
   beforeSave: (next: Dictation) => Promise<unknown> | void = () => {};
-  private readonly inTurn = takingTurns();
+  private readonly lock = new AsyncLock();
   private readonly disk: Disk;
 
   constructor(disk: Disk, dictations: readonly Dictation[] = []) {
@@ -30,7 +30,7 @@ export class MemoryStore implements DictationStore {
   }
 
   update(id: string, change: (current: Dictation) => Dictation): Promise<Dictation> {
-    return this.inTurn(async () => {
+    return this.lock.acquire("records", async () => {
       const current = this.records.get(id);
       if (!current) throw new Error(`No dictation ${id}`);
       const changed = change(current);

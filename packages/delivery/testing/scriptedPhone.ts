@@ -1,4 +1,5 @@
 /** The real tokens, HTTP client and outbox, on a scripted network and vitest's fake timers. */
+
 import type { UploadMetadata } from "@dictation/protocol";
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { onTestFinished, vi } from "vitest";

@@ -1,4 +1,5 @@
 /** A network whose every answer a test can replace. Left alone, it answers as a healthy office. */
+
 import { vi } from "vitest";
 import type { Authorization, Fetch, FileRequest, OfficeAddress } from "../src";
 import type { Reply } from "../src/office/exchange";

@@ -1,4 +1,5 @@
 /** The terms that the app and the office have in common. */
+
 import { z } from "zod";
 import { LIMITS } from "./limits";
 

@@ -2,6 +2,5 @@ export * from "./address";
 export * from "./domain";
 export * from "./limits";
 export * from "./text";
-export * from "./turns";
 export * from "./version";
 export * from "./wire";

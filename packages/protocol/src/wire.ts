@@ -1,4 +1,5 @@
 /** The bodies of the office protocol. `docs/protocol.md` describes them for an office's developers. */
+
 import { z } from "zod";
 import {
   encodedAudioSchema,

@@ -1,4 +1,5 @@
 /** Whether a received file is what its metadata says. */
+
 import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import { LIMITS, type UploadMetadata } from "@dictation/protocol";

@@ -1,4 +1,5 @@
 /** A multipart body as a sequence of parts, with no file ever held in memory. */
+
 import { on } from "node:events";
 import type { IncomingMessage } from "node:http";
 import { finished, type Readable } from "node:stream";

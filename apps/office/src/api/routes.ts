@@ -1,4 +1,5 @@
 /** The three calls of the office protocol. */
+
 import {
   codecSchema,
   statusReplySchema,

@@ -1,4 +1,5 @@
 /** Streams an upload's files to disk, and holds each against the metadata. */
+
 import { createHash } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";

@@ -1,4 +1,5 @@
 /** Reads an upload's first part, and applies the rules that need no file. */
+
 import {
   supportsSelfCorrection,
   uploadMetadataSchema,

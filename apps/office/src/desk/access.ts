@@ -1,4 +1,5 @@
 /** The desk's own sign-in. Routes mounted after these are for the secretary only. */
+
 import { Hono } from "hono";
 import { deleteCookie, getSignedCookie, setSignedCookie } from "hono/cookie";
 import { credentialsMatch, credentialsSchema, SECRETARY, WRONG_CREDENTIALS } from "../accounts";

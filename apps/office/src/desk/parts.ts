@@ -1,4 +1,5 @@
 /** What the desk's list and its detail page both show. */
+
 import { minutesAndSeconds, type OfficeState } from "@dictation/protocol";
 import { html } from "hono/html";
 import { AUTHORS } from "../accounts";

@@ -1,4 +1,5 @@
 /** The secretary's desk: list, listen, read the details, and set the state and the text. */
+
 import { join } from "node:path";
 import { officeStateSchema } from "@dictation/protocol";
 import { serveStatic } from "@hono/node-server/serve-static";

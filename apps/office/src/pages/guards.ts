@@ -1,4 +1,5 @@
 /** What stands between a browser and each page: headers, form checks and errors. */
+
 import { SIGN_IN } from "@dictation/protocol";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";

@@ -1,4 +1,5 @@
 /** The frame of every page. `html` escapes each value put into it, so users' text stays text. */
+
 import { html, raw } from "hono/html";
 import { STYLE } from "./style";
 

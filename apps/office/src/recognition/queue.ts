@@ -1,4 +1,5 @@
 /** Recognizes dictations in the background, one at a time. */
+
 import { join } from "node:path";
 import { awaitsRecognition, recognized, type OfficeDictation } from "../dictation";
 import { AUDIO_FILE, type DictationStore } from "../storage/dictationStore";

@@ -1,4 +1,5 @@
 /** Runs the office's own recognition command on one file. */
+
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import type { Vocabulary } from "@dictation/protocol";

@@ -1,4 +1,5 @@
 /** The OpenID Connect provider: authorization code with PKCE, for the app's two public clients. */
+
 import { SIGN_IN } from "@dictation/protocol";
 import { Provider, type AdapterFactory } from "oidc-provider";
 import { USER_NAMES } from "../accounts";

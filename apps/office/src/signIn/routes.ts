@@ -1,4 +1,5 @@
 /** The provider's endpoints, and the one page that it sends people to. */
+
 import { RESPONSE_ALREADY_SENT } from "@hono/node-server/utils/response";
 import { Hono, type Context } from "hono";
 import { errors, type InteractionResults } from "oidc-provider";

@@ -1,4 +1,5 @@
 /** The server's own TLS certificate. It is kept, because a new one breaks every open tab. */
+
 import "reflect-metadata";
 import { KeyObject, X509Certificate } from "node:crypto";
 import { isIP } from "node:net";

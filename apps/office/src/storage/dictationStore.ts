@@ -1,8 +1,10 @@
 /** One folder per dictation. It is filled under `incoming/` and renamed into place when whole. */
+
 import { createHash } from "node:crypto";
 import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { type UploadMetadata, takingTurns } from "@dictation/protocol";
+import { type UploadMetadata } from "@dictation/protocol";
+import AsyncLock from "async-lock";
 import { arrived, type OfficeDictation } from "../dictation";
 import { makeFolder, moveDurably, readJson, writeJson } from "./durable";
 
@@ -23,8 +25,8 @@ export function serverIdFor({ authorCode, id }: UploadMetadata): string {
 export class DictationStore {
   readonly #root: string;
   readonly #incoming: string;
-  /** Changes run one at a time, since each reads before it writes. */
-  readonly #inTurn = takingTurns();
+  /** Changes to one dictation run one at a time, since each reads before it writes. */
+  readonly #lock = new AsyncLock();
 
   private constructor(dataDir: string) {
     this.#root = join(dataDir, "dictations");
@@ -74,14 +76,14 @@ export class DictationStore {
     try {
       const dictation = arrived(metadata, serverId, await fill(folder));
       await writeJson(join(folder, METADATA_FILE), dictation);
-      return await this.#inTurn(async () => {
+      return await this.#lock.acquire(serverId, async () => {
         const held = await this.find(serverId);
         if (held) {
           const same = held.contentSha256 === dictation.contentSha256;
-          return { held, outcome: same ? "repeat" : "conflict" };
+          return { held, outcome: same ? "repeat" : "conflict" } as const;
         }
         await moveDurably(folder, this.folderOf(serverId));
-        return { held: dictation, outcome: "added" };
+        return { held: dictation, outcome: "added" } as const;
       });
     } finally {
       await rm(folder, { recursive: true, force: true });
@@ -89,7 +91,7 @@ export class DictationStore {
   }
 
   update(serverId: string, change: (held: OfficeDictation) => OfficeDictation): Promise<void> {
-    return this.#inTurn(async () => {
+    return this.#lock.acquire(serverId, async () => {
       const held = await this.find(serverId);
       if (!held) throw new Error(`The office holds no dictation ${serverId}.`);
       await writeJson(join(this.folderOf(serverId), METADATA_FILE), change(held));

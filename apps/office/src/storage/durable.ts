@@ -1,4 +1,5 @@
 /** Writes that survive a power cut, readable by the server's own user only. */
+
 import { randomUUID } from "node:crypto";
 import { mkdir, open, readFile, rename, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";

@@ -1,4 +1,5 @@
 /** Made at first start and kept, so that a restart signs nobody out. */
+
 import { generateKeyPair, randomBytes, randomInt } from "node:crypto";
 import { join } from "node:path";
 import { promisify } from "node:util";

@@ -1,4 +1,5 @@
 /** oidc-provider's storage: one file per grant, token or sign-in under way. */
+
 import { createHash } from "node:crypto";
 import { readdir, rm } from "node:fs/promises";
 import { join } from "node:path";

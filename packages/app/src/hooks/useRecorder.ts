@@ -2,7 +2,6 @@ import type { Recorder, RecorderView } from "@dictation/audio";
 import { messageOf } from "@dictation/protocol";
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
 import { microphoneAllowed } from "../services/audio/microphone";
-import { withRecorder } from "../state/recorder/recordings";
 import { foreground$ } from "../state/session/deviceState";
 import { reportProblem } from "../state/session/problems";
 import { useAccount } from "./useAccount";
@@ -11,21 +10,23 @@ export const RecorderContext = createContext<Recorder | null>(null);
 
 /** Keeps a draft's recorder open while the component is mounted. Null until it has opened. */
 export function useOpenRecorder(id: string): Recorder | null {
-  const { dictations } = useAccount();
+  const { recordings } = useAccount();
   const [recorder, setRecorder] = useState<Recorder | null>(null);
   useEffect(() => {
     let close = (): void => {};
     const unmounted = new Promise<void>((resolve) => (close = resolve));
-    withRecorder(dictations, id, (opened) => {
-      setRecorder(opened);
-      return unmounted;
-    }).catch((error: unknown) =>
-      reportProblem(
-        `The recording could not be opened. Check that there is free storage. ${messageOf(error)}`,
-      ),
-    );
+    recordings
+      .withRecorder(id, (opened) => {
+        setRecorder(opened);
+        return unmounted;
+      })
+      .catch((error: unknown) =>
+        reportProblem(
+          `The recording could not be opened. Check that there is free storage. ${messageOf(error)}`,
+        ),
+      );
     return close;
-  }, [dictations, id]);
+  }, [recordings, id]);
   return recorder;
 }
 

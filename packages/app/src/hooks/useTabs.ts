@@ -1,5 +1,5 @@
 import type { IconName } from "../ui/Icon";
-import { useUndeliveredCount } from "./useAccount";
+import { useUndeliveredCount } from "./useDictations";
 
 /** The tabs, for the native bar and the browser's alike. A badge counts what is undelivered. */
 export function useTabs(): { name: string; title: string; icon: IconName; badge?: number }[] {

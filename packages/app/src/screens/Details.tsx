@@ -4,12 +4,13 @@ import type { ReactNode } from "react";
 import { BarcodeField } from "../components/details/BarcodeField";
 import { PhotoEditor } from "../components/details/Photos";
 import { LeaveTo } from "../components/shell/LeaveTo";
-import { useLinked, useRouteDictation } from "../hooks/useAccount";
+import { useLinked } from "../hooks/useAccount";
+import { useRouteDictation } from "../hooks/useDictations";
 import { useNow } from "../hooks/useNow";
+import { recipientName } from "../state/dictations/labels";
 import { reportProblem } from "../state/session/problems";
 import { Choice } from "../ui/Choice";
 import { SavingField } from "../ui/Field";
-import { recipientName } from "../ui/format";
 import { Group, SwitchRow } from "../ui/Group";
 import { Page } from "../ui/Page";
 

@@ -2,7 +2,7 @@ import { Stack, router } from "expo-router";
 import type { ReactNode } from "react";
 import { DraftRow } from "../components/lists/DraftRow";
 import { HeaderAction } from "../components/shell/Header";
-import { useListIds } from "../hooks/useAccount";
+import { useListIds } from "../hooks/useDictations";
 import { CardList } from "../ui/CardList";
 import { Empty } from "../ui/Layout";
 

@@ -12,9 +12,9 @@ import { WaveCard } from "../components/recorder/WaveCard";
 import { MicrophoneDenied } from "../components/shell/Denied";
 import { HeaderAction } from "../components/shell/Header";
 import { LeaveTo } from "../components/shell/LeaveTo";
-import { useRouteDictation } from "../hooks/useAccount";
+import { useRouteDictation } from "../hooks/useDictations";
 import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../hooks/useRecorder";
-import { titleOf } from "../ui/format";
+import { titleOf } from "../state/dictations/labels";
 
 export default function Recorder(): ReactNode {
   const draft = useRouteDictation();

@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { DeliveryStatus } from "../components/sent/DeliveryStatus";
 import { Summary } from "../components/sent/Summary";
 import { LeaveTo } from "../components/shell/LeaveTo";
-import { useSendProgress, useLinked, useRouteDictation } from "../hooks/useAccount";
+import { useLinked } from "../hooks/useAccount";
+import { useSendProgress } from "../hooks/useDelivery";
+import { useRouteDictation } from "../hooks/useDictations";
 import { useNow } from "../hooks/useNow";
 import { useTask } from "../hooks/useTask";
-import { sendDraft } from "../state/dictations/draftActions";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Page } from "../ui/Page";
@@ -34,7 +35,7 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
           label="Send now"
           icon="send"
           disabled={busy || problems.length > 0}
-          onPress={() => run(() => sendDraft(account, draft.id, recipients))}
+          onPress={() => run(() => account.drafts.send(draft.id, recipients))}
         />
       }
     >

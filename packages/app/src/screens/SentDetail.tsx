@@ -7,9 +7,9 @@ import { RecognizedText } from "../components/sent/RecognizedText";
 import { SentAudio } from "../components/sent/SentAudio";
 import { Summary } from "../components/sent/Summary";
 import { LeaveTo } from "../components/shell/LeaveTo";
-import { useAccount, useRouteDictation } from "../hooks/useAccount";
+import { useAccount } from "../hooks/useAccount";
+import { useRouteDictation } from "../hooks/useDictations";
 import { useTask } from "../hooks/useTask";
-import { deleteDictation } from "../state/recorder/recordings";
 import { STATES } from "../state/sending/statusWording";
 import { Button } from "../ui/Button";
 import { confirm } from "../ui/Confirm";
@@ -32,7 +32,7 @@ export default function SentDetail(): ReactNode {
 }
 
 function Detail({ dictation }: { dictation: Dictation }): ReactNode {
-  const { dictations, outbox } = useAccount();
+  const { drafts, outbox } = useAccount();
   const { id, state, audio, events } = dictation;
   const [busy, run] = useTask();
 
@@ -42,7 +42,7 @@ function Detail({ dictation }: { dictation: Dictation }): ReactNode {
       message: "Its audio, photos and text are deleted here. The office keeps its copy.",
       action: "Remove",
     });
-    if (agreed) await deleteDictation(dictations, id);
+    if (agreed) await drafts.delete(id);
   }
 
   return (

@@ -6,7 +6,7 @@ import { useLinked } from "../hooks/useAccount";
 import { useTask } from "../hooks/useTask";
 import { refreshPairing, signOut, unlink } from "../state/session/link";
 import { reportProblem } from "../state/session/problems";
-import { settings, type Settings as Values } from "../state/session/settings";
+import type { Settings as Values } from "../state/session/settings";
 import { confirm } from "../ui/Confirm";
 import { counted, dateAndTime, officeName } from "../ui/format";
 import { ActionRow, FactRow, Group, SwitchRow } from "../ui/Group";
@@ -19,20 +19,19 @@ const QUALITIES = [
   { value: "high", label: "High" },
 ] as const;
 
-function change(changes: Partial<Values>): Promise<void> {
-  return settings.change(changes).catch(reportProblem);
-}
-
 export default function Settings(): ReactNode {
   const {
     account,
     serverUrl,
     pairing: { profile },
   } = useLinked();
-  const values = useValue(settings.get);
+  const values = useValue(account.settings.get);
   const [syncedAt, setSyncedAt] = useState<string>();
   const [syncing, runSync] = useTask();
   const [, runLeave] = useTask();
+
+  const change = (changes: Partial<Values>): Promise<void> =>
+    account.settings.change(changes).catch(reportProblem);
 
   async function sync(): Promise<void> {
     account.outbox.syncNow();

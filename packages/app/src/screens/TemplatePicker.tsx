@@ -6,10 +6,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { refreshButton } from "../components/shell/Header";
 import { useLinked } from "../hooks/useAccount";
 import { useTask } from "../hooks/useTask";
-import { createDraft } from "../state/dictations/draftActions";
 import type { DraftSource } from "../state/dictations/emptyDraft";
+import { recipientName } from "../state/dictations/labels";
 import { refreshPairing } from "../state/session/link";
-import { recipientName } from "../ui/format";
 import { Card } from "../ui/Layout";
 import { Tap } from "../ui/Tap";
 import { Txt } from "../ui/Txt";
@@ -24,9 +23,7 @@ export default function TemplatePicker(): ReactNode {
 
   const refresh = (): void => runRefresh(() => refreshPairing(account));
   const choose = (source: DraftSource): void =>
-    runChoice(async () =>
-      router.replace(`/draft/${await createDraft(account.dictations, source)}`),
-    );
+    runChoice(async () => router.replace(`/draft/${await account.drafts.create(source)}`));
 
   return (
     <ScrollView

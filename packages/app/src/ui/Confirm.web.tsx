@@ -1,4 +1,5 @@
 /** React Native's `Alert` does nothing in a browser. */
+
 import { observable } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";

@@ -1,4 +1,5 @@
 /** Grouped rows, as in a phone's own settings. */
+
 import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { Switch, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";

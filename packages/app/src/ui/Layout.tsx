@@ -1,4 +1,5 @@
 /** The few boxes that every screen is made of. */
+
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,5 +1,4 @@
-import type { Dictation } from "@dictation/delivery";
-import { minutesAndSeconds, type Recipient } from "@dictation/protocol";
+import { minutesAndSeconds } from "@dictation/protocol";
 import { format } from "date-fns/format";
 
 /** `m:ss.t` */
@@ -18,13 +17,4 @@ export function counted(count: number, noun: string): string {
 
 export function officeName(serverUrl: string): string {
   return serverUrl.replace("https://", "");
-}
-
-export function recipientName(recipients: Recipient[], recipientId: string | null): string {
-  if (!recipientId) return "No recipient";
-  return recipients.find(({ id }) => id === recipientId)?.name ?? "Former recipient";
-}
-
-export function titleOf({ title, templateName }: Dictation): string {
-  return title.trim() || templateName;
 }

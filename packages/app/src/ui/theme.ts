@@ -1,4 +1,5 @@
 /** The one theme and its one scale. It must load before any style sheet does. */
+
 import { StyleSheet } from "react-native-unistyles";
 import { darkColors, lightColors } from "./palette";
 

@@ -1,4 +1,5 @@
 /** A recording is a list of pieces of takes. All positions and lengths are whole samples. */
+
 import { z } from "zod";
 
 export const countSchema = z.int().nonnegative();

@@ -1,4 +1,5 @@
 /** Undo and redo. A step holds only what it changed, so a long history of a long list stays small. */
+
 import { z } from "zod";
 import { applySplice, countSchema, editListSchema, spliceSchema, type Splice } from "./editList";
 

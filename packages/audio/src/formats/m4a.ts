@@ -1,4 +1,5 @@
 /** Reads an M4A file's codec and length from its headers, to check an encoder's work. */
+
 import type { Codec } from "@dictation/protocol";
 import type { Disk } from "@dictation/storage";
 import type { Range } from "../edit/editList";

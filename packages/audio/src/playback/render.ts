@@ -1,4 +1,5 @@
 /** Turns an edit list into samples, for the speaker and for the office alike. */
+
 import { lengthOf, locate, type EditList } from "../edit/editList";
 import { bytesOf, wavHeader } from "../formats/wav";
 import { readTake, type RecordingPlace } from "../takes/takeFiles";

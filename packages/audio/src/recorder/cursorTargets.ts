@@ -1,4 +1,5 @@
 /** Where the transport buttons take the cursor, and what the play buttons play. */
+
 import { markedRange, within } from "../edit/marks";
 import type { Passage } from "../playback/playback";
 import { pauseFrom } from "../waveform/pauses";

@@ -1,8 +1,9 @@
+/** The three things that a recorder can be busy with. */
+
 import { NO_MARKS, within } from "../edit/marks";
 import { Playback, type Passage } from "../playback/playback";
 import { woundSeconds } from "./cursorTargets";
 import { LiveTake, isNearlyFull } from "./liveTake";
-/** The three things that a recorder can be busy with. */
 import type { Operation, RecorderContext } from "./recorderContext";
 import type { Direction, Notice } from "./recorderTypes";
 

@@ -1,4 +1,5 @@
 /** What goes into the recorder and what comes out. Positions and lengths are in samples. */
+
 import type { Microphone, Speaker } from "../devices";
 import type { Mode } from "../edit/editList";
 import type { Marks } from "../edit/marks";

@@ -1,4 +1,5 @@
 /** The recorder's state table: what each command does to the operation that it meets. */
+
 import type { Command } from "./recorderTypes";
 
 /** `end`: finish the operation, then run the command. `keep`: run it alongside. `drop`: ignore it. */

@@ -1,4 +1,5 @@
 /** Sample rate conversion with a windowed sinc. It keeps no state, so it can resume after a crash. */
+
 import type { Range } from "../edit/editList";
 
 const ZERO_CROSSINGS = 12;

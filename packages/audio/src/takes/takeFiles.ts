@@ -1,4 +1,5 @@
 /** Reading and growing the files of a recording's folder. */
+
 import type { Disk } from "@dictation/storage";
 import { BYTES_PER_SAMPLE, byteOffsetOf, bytesOf } from "../formats/wav";
 

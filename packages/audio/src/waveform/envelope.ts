@@ -1,4 +1,5 @@
 /** The loudness of an edited recording, for drawing it and for finding its pauses. */
+
 import type { EditList } from "../edit/editList";
 import { LOUDEST_PEAK, PEAKS_PER_SECOND, STEPS_PER_DECIBEL, type Peaks } from "./peaks";
 

@@ -1,5 +1,6 @@
-import { within } from "../edit/marks";
 /** Finds the pauses between phrases in the stored peaks. No audio is read. */
+
+import { within } from "../edit/marks";
 import type { Envelope } from "./envelope";
 import { LOUDEST_PEAK, PEAKS_PER_SECOND, STEPS_PER_DECIBEL } from "./peaks";
 

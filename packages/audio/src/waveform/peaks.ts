@@ -2,6 +2,7 @@
  * The loudness of every 10 ms of every take, a byte each, in one file that only grows. A take's
  * number is the place where its peaks begin, so an hour of a thousand takes opens with one read.
  */
+
 import { readWhole, type Disk } from "@dictation/storage";
 import { appendFrom } from "../takes/takeFiles";
 

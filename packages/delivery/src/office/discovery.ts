@@ -1,4 +1,5 @@
 /** Finds the office behind an address, and its sign-in endpoints. */
+
 import { serverAddressSchema } from "@dictation/protocol";
 import { z } from "zod";
 import { type Clock, systemClock } from "../clock";

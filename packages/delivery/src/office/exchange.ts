@@ -1,4 +1,5 @@
 /** One short request and its whole answer. Everything but the upload goes through here. */
+
 import { parseJson } from "@dictation/storage";
 import type { z } from "zod";
 import type { Clock } from "../clock";

@@ -1,4 +1,5 @@
 /** Writes an upload's whole body to one file, since the phones' uploader sends nothing else. */
+
 import type { Disk } from "@dictation/storage";
 import type { Upload } from "./officeApi";
 import { OfficeError } from "./officeError";

@@ -1,4 +1,5 @@
 /** The contract that every `OfficeApi` keeps. */
+
 import { aacFile } from "@dictation/office/testing/aacFile";
 import { startTestOffice } from "@dictation/office/testing/testOffice";
 import { SCRATCH_FOLDER } from "@dictation/storage";

@@ -1,4 +1,5 @@
 /** The outbox and the stand-in office, with a proxy between them that misbehaves. */
+
 import { aacFile } from "@dictation/office/testing/aacFile";
 import { startTestOffice, type TestOffice } from "@dictation/office/testing/testOffice";
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";

@@ -1,4 +1,5 @@
 /** Turns each answer of the office into a value or an `OfficeError`. */
+
 import {
   type ErrorReply,
   errorReplySchema,

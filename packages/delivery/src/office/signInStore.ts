@@ -1,6 +1,7 @@
 /** The phone's one sign-in, as the secret store holds it. */
-import { type InTurn, takingTurns } from "@dictation/protocol";
+
 import { parseJson } from "@dictation/storage";
+import AsyncLock from "async-lock";
 import { z } from "zod";
 import type { SecretStore } from "../platform";
 import { OfficeError, signInRefused } from "./officeError";
@@ -31,8 +32,7 @@ export class SignInStore {
   /** Rises whenever a sign-in begins or ends. Work that began under an earlier number is refused. */
   generation = 0;
   private readonly secretStore: SecretStore;
-  private readonly secretsTurn: InTurn = takingTurns();
-  private renewalTurn: InTurn = takingTurns();
+  private readonly lock = new AsyncLock();
 
   /** All users of one secret store share one store, or they could undo each other's writes. */
   static of(secretStore: SecretStore): SignInStore {
@@ -63,7 +63,6 @@ export class SignInStore {
   async replace(generation: number, next: SignIn | null): Promise<void> {
     this.assertCurrent(generation);
     this.generation += 1;
-    this.renewalTurn = takingTurns();
     await this.withSecrets(async (secretStore) => {
       for (const key of [KEYS.label, KEYS.refresh, KEYS.access]) await secretStore.remove(key);
       if (next) await write(secretStore, next);
@@ -72,7 +71,7 @@ export class SignInStore {
 
   /** Runs one renewal at a time. Returning `current` itself writes nothing. */
   renew(generation: number, renewal: (current: SignIn) => Promise<SignIn>): Promise<SignIn> {
-    return this.renewalTurn(async () => {
+    return this.lock.acquire(`renewal ${generation}`, async () => {
       const current = await this.read(generation);
       const renewed = await renewal(current);
       this.assertCurrent(generation);
@@ -89,7 +88,7 @@ export class SignInStore {
     job: (secretStore: SecretStore) => Promise<Result>,
   ): Promise<Result> {
     try {
-      return await this.secretsTurn(() => job(this.secretStore));
+      return await this.lock.acquire("secrets", () => job(this.secretStore));
     } catch (cause) {
       throw new OfficeError(
         "secretsLocked",

@@ -1,4 +1,5 @@
 /** Gets an office's tokens and keeps them fresh. */
+
 import { parseJson } from "@dictation/storage";
 import { z } from "zod";
 import type { Authorization, SecretStore } from "../platform";

@@ -1,8 +1,9 @@
+/** What becomes of a dictation when an attempt goes wrong. */
+
 import { expect, test } from "vitest";
 import { nextId, RECIPIENTS } from "../../testing/samples";
 import { pass, signedInPhone } from "../../testing/scriptedPhone";
 import { delay, json, LOGIN_PAGE, silence } from "../../testing/scriptedWire";
-/** What becomes of a dictation when an attempt goes wrong. */
 import type { Dictation } from "../dictation";
 import { canReturnToDrafts } from "./transitions";
 

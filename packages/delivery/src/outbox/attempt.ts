@@ -1,4 +1,5 @@
 /** One step for one dictation: a probe of the office, then either the encoding or the upload. */
+
 import { messageOf, usableCodecs } from "@dictation/protocol";
 import type { Clock } from "../clock";
 import { type DeviceState, uploadBlocker } from "../deviceState";

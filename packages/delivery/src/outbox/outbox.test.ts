@@ -1,4 +1,5 @@
 /** The queue: its order, its waiting, and the author's Send, Retry and return to Drafts. */
+
 import { expect, test, vi } from "vitest";
 import { pairingFor, RECIPIENTS, sampleDraft } from "../../testing/samples";
 import { pass, signedInPhone } from "../../testing/scriptedPhone";

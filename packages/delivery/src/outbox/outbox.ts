@@ -1,5 +1,7 @@
 /** Delivers one author's queued dictations, one at a time. */
-import { type Recipient, type InTurn, takingTurns } from "@dictation/protocol";
+
+import { type Recipient } from "@dictation/protocol";
+import AsyncLock from "async-lock";
 import type { CancelTimer } from "../clock";
 import {
   type SendProgress,
@@ -26,7 +28,7 @@ export class Outbox {
   private readonly options: OutboxOptions;
   private readonly schedule: Schedule;
   /** A new Send must not begin to encode while the last one's file is still being removed. */
-  private readonly inTurn: InTurn = takingTurns();
+  private readonly lock = new AsyncLock();
   private device: DeviceState;
   private isRunning = false;
   /** Still queued in the store while its return to Drafts is being saved, but not to be tried. */
@@ -74,8 +76,10 @@ export class Outbox {
   }
 
   /** Resolves once the dictation is safely queued. Rejects with the send check's problems. */
-  send(id: string, recipients: readonly Recipient[]): Promise<void> {
-    return this.enqueue(id, (draft) => frozen(draft, recipients, this.options.clock.now()));
+  send(id: string, recipients: readonly Recipient[], frozenEdits: string): Promise<void> {
+    return this.enqueue(id, (draft) =>
+      frozen(draft, recipients, frozenEdits, this.options.clock.now()),
+    );
   }
 
   /** Gives a failed dictation a full set of retries, or ends a queued one's wait for its next. */
@@ -86,7 +90,7 @@ export class Outbox {
   /** Rejects if the office may hold the dictation. */
   returnToDrafts(id: string): Promise<void> {
     const { store, clock, onError } = this.options;
-    return this.inTurn(async () => {
+    return this.lock.acquire("queue", async () => {
       let encodedPath: string | undefined;
       this.returningId = id;
       try {
@@ -105,7 +109,7 @@ export class Outbox {
   }
 
   private async enqueue(id: string, change: (current: Dictation) => Dictation): Promise<void> {
-    await this.inTurn(() => this.options.store.update(id, change));
+    await this.lock.acquire("queue", () => this.options.store.update(id, change));
     this.syncNow();
   }
 

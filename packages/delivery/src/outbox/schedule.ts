@@ -1,6 +1,7 @@
+/** The queue's order, and how long each dictation has to wait. */
+
 import type { Clock } from "../clock";
 import { logOf } from "../deliveryLog";
-/** The queue's order, and how long each dictation has to wait. */
 import { isInQueue, type Dictation } from "../dictation";
 import { RETRY_DELAYS_MS } from "./transitions";
 

@@ -1,4 +1,5 @@
 /** Every change that the outbox makes to a record, as pure functions. */
+
 import type { Recipient } from "@dictation/protocol";
 import { timestamp } from "../clock";
 import { logOf, newLog, withLog } from "../deliveryLog";
@@ -14,7 +15,12 @@ export function canReturnToDrafts(dictation: Dictation): boolean {
   return isAtRest && !logOf(dictation).mayBeAtOffice;
 }
 
-export function frozen(draft: Dictation, recipients: readonly Recipient[], now: number): Dictation {
+export function frozen(
+  draft: Dictation,
+  recipients: readonly Recipient[],
+  frozenEdits: string,
+  now: number,
+): Dictation {
   if (draft.state !== "draft") return draft;
   const { title, problems } = checkSend(draft, recipients, new Date(now));
   if (problems.length > 0) throw new Error(problems.map(({ message }) => message).join("\n"));
@@ -22,6 +28,7 @@ export function frozen(draft: Dictation, recipients: readonly Recipient[], now: 
     ...entering("queued", draft, now),
     title,
     titleTyped: hasOwnTitle(draft),
+    frozenEdits,
     audio: null,
     delivery: newLog(timestamp(now)),
   };
@@ -35,6 +42,7 @@ export function returnedToDrafts(dictation: Dictation, now: number): Dictation {
   return {
     ...dictation,
     state: "draft",
+    frozenEdits: undefined,
     audio: null,
     delivery: null,
     events: [],

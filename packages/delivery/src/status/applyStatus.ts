@@ -1,4 +1,5 @@
 /** Writes what the office says of a dictation into the store. */
+
 import { officeStateSchema, type StatusReply } from "@dictation/protocol";
 import { timestamp } from "../clock";
 import { logOf, withLog } from "../deliveryLog";

@@ -1,5 +1,6 @@
-import { millisecondsInDay } from "date-fns/constants";
 /** Removes a dictation's audio 30 days after the app first saw it done. */
+
+import { millisecondsInDay } from "date-fns/constants";
 import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 

@@ -1,7 +1,8 @@
+/** Chooses the dictations to ask about, so that polling costs no more with 2,000 than with 30. */
+
 import { millisecondsInDay } from "date-fns/constants";
 import { timestamp } from "../clock";
 import { logOf } from "../deliveryLog";
-/** Chooses the dictations to ask about, so that polling costs no more with 2,000 than with 30. */
 import type { Dictation } from "../dictation";
 import { doneForMs } from "./cleanUp";
 

@@ -38,7 +38,7 @@ beforeEach(() => {
 
 async function sent(agoMs = 0): Promise<{ id: string; serverId: string }> {
   const at = Date.now() - agoMs;
-  const queued = frozen(sampleDraft(), RECIPIENTS, at);
+  const queued = frozen(sampleDraft(), RECIPIENTS, "[]", at);
   const dictation: Dictation = {
     ...queued,
     audio: await writeAudio(disk, queued.id, Uint8Array.of(1)),

@@ -1,5 +1,6 @@
 /** Follows sent dictations through the office while the app is in the foreground. */
-import { type InTurn, takingTurns } from "@dictation/protocol";
+
+import AsyncLock from "async-lock";
 import { millisecondsInHour } from "date-fns/constants";
 import type { CancelTimer, Clock } from "../clock";
 import { type DeviceState, isWorthRetryingNow } from "../deviceState";
@@ -28,7 +29,7 @@ export class StatusSync {
   private readonly options: StatusSyncOptions;
   private readonly plan = new PollPlan();
   /** One round at a time, so that an older answer never lands on a newer one. */
-  private readonly inTurn: InTurn = takingTurns();
+  private readonly lock = new AsyncLock();
   private readonly refreshes = new Set<AbortController>();
   private poll: AbortController | null = null;
   private device: DeviceState;
@@ -53,7 +54,7 @@ export class StatusSync {
     this.cancelTimer?.();
     this.poll?.abort();
     for (const refresh of this.refreshes) refresh.abort();
-    return this.inTurn(() => Promise.resolve());
+    return this.lock.acquire("round", () => Promise.resolve());
   }
 
   setDeviceState(device: DeviceState): void {
@@ -71,7 +72,7 @@ export class StatusSync {
     const refresh = new AbortController();
     this.refreshes.add(refresh);
     this.poll?.abort();
-    const [failure] = await this.inTurn(() =>
+    const [failure] = await this.lock.acquire("round", () =>
       this.askAbout(worthRefreshing(store.all(), clock.now()), refresh.signal),
     );
     this.refreshes.delete(refresh);
@@ -83,17 +84,19 @@ export class StatusSync {
     if (!this.isRunning || !this.device.foreground || this.poll) return;
     const { store, clock, onError } = this.options;
     const { signal } = (this.poll = new AbortController());
-    await this.inTurn(async () => {
-      await this.cleanUp(signal);
-      if (this.device.connection === "offline") return;
-      const failures = await this.askAbout(this.plan.next(store.all(), clock.now()), signal);
-      const unsaved = failures.find(({ kind }) => kind === "local");
-      // A full disk fails every poll, and the author need not hear of it every few seconds.
-      if (unsaved && isAnHourFrom(this.warnedAt, clock.now())) {
-        this.warnedAt = clock.now();
-        onError(unsaved);
-      }
-    }).catch(onError);
+    await this.lock
+      .acquire("round", async () => {
+        await this.cleanUp(signal);
+        if (this.device.connection === "offline") return;
+        const failures = await this.askAbout(this.plan.next(store.all(), clock.now()), signal);
+        const unsaved = failures.find(({ kind }) => kind === "local");
+        // A full disk fails every poll, and the author need not hear of it every few seconds.
+        if (unsaved && isAnHourFrom(this.warnedAt, clock.now())) {
+          this.warnedAt = clock.now();
+          onError(unsaved);
+        }
+      })
+      .catch(onError);
     this.poll = null;
     if (this.isRunning) this.cancelTimer = clock.after(POLL_MS, () => void this.tick());
   }

@@ -1,7 +1,8 @@
+/** Runs the real routes on the fake phone. Its clock moves only when a test lets time pass. */
+
 import { readdirSync } from "node:fs";
 import { join, sep } from "node:path";
 import { format } from "node:util";
-/** Runs the real routes on the fake phone. Its clock moves only when a test lets time pass. */
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
 import { act, render, screen } from "@testing-library/react-native/pure";
 import { ExpoRoot } from "expo-router";

@@ -1,6 +1,7 @@
+/** The steps that an author takes again and again. */
+
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-/** The steps that an author takes again and again. */
 import type { StoredDictation } from "@dictation/office/testing/testOffice";
 import { expect } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native/pure";

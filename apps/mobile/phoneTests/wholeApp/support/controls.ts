@@ -1,4 +1,5 @@
 /** What a finger and an eye can do with the app's screens and the system's. */
+
 import { expect, jest } from "@jest/globals";
 import { act, screen, userEvent } from "@testing-library/react-native/pure";
 import type { TestInstance } from "test-renderer";

@@ -1,7 +1,8 @@
+/** The real stand-in office, in a process of its own. */
+
 import { type ChildProcess, fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
-/** The real stand-in office, in a process of its own. */
 import type { StoredDictation } from "@dictation/office/testing/testOffice";
 import { afterAll, beforeAll, beforeEach } from "@jest/globals";
 import { trustStore } from "../../fakes";

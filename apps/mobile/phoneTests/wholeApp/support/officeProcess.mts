@@ -1,4 +1,5 @@
 /** Runs the stand-in office for `office.ts`, because Jest cannot load the office's ES modules. */
+
 import { startTestOffice } from "@dictation/office/testing/testOffice";
 import { Visitor } from "@dictation/office/testing/visitor";
 

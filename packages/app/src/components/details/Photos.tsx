@@ -8,12 +8,7 @@ import { useAccount } from "../../hooks/useAccount";
 import { useFileUri } from "../../hooks/useFileUri";
 import { deniedSources, pickPhotos, type PhotoSource } from "../../services/device/photoPicker";
 import { platformInfo } from "../../services/device/platformInfo";
-import {
-  NOT_AN_IMAGE,
-  attachPhotos,
-  photosUnderWay$,
-  removePhoto,
-} from "../../state/dictations/draftActions";
+import { NOT_AN_IMAGE } from "../../state/dictations/draftPhotos";
 import { foreground$ } from "../../state/session/deviceState";
 import { reportProblem } from "../../state/session/problems";
 import { Button } from "../../ui/Button";
@@ -25,8 +20,8 @@ import { Tap } from "../../ui/Tap";
 
 /** A draft's photos: add from the camera or the library, tap to delete. */
 export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }): ReactNode {
-  const { dictations } = useAccount();
-  const underWay = useValue(() => photosUnderWay$[id]!.get()) ?? 0;
+  const { photos } = useAccount();
+  const underWay = useValue(() => photos.underWay$[id]!.get()) ?? 0;
   const foreground = useValue(foreground$);
   const [denied, setDenied] = useState({ camera: false, library: false });
   const room = LIMITS.photos - attachments.length - underWay;
@@ -39,7 +34,7 @@ export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }
     const uris = await pickPhotos(source, room).catch((error: unknown) =>
       Promise.reject(new Error(source === "library" ? NOT_AN_IMAGE : messageOf(error))),
     );
-    if (uris) return attachPhotos(dictations, id, uris);
+    if (uris) return photos.attach(id, uris);
     setDenied({ ...denied, camera: true });
     if (!denied.library) await add("library");
   }
@@ -50,7 +45,7 @@ export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }
       message: "It is removed from this dictation.",
       action: "Delete",
     });
-    if (agreed) await removePhoto(dictations, id, photo);
+    if (agreed) await photos.remove(id, photo);
   }
 
   function hint(): string | undefined {

@@ -4,12 +4,12 @@ import { router } from "expo-router";
 import { useRef, type ReactNode } from "react";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { StyleSheet } from "react-native-unistyles";
-import { useAccount, useDictation } from "../../hooks/useAccount";
+import { useAccount } from "../../hooks/useAccount";
+import { useDictation } from "../../hooks/useDictations";
 import { useTask } from "../../hooks/useTask";
-import { deleteDictation } from "../../state/recorder/recordings";
+import { titleOf } from "../../state/dictations/labels";
 import { Chip } from "../../ui/Chip";
 import { confirm } from "../../ui/Confirm";
-import { titleOf } from "../../ui/format";
 import { Icon } from "../../ui/Icon";
 import { Line } from "../../ui/Layout";
 import { Tap } from "../../ui/Tap";
@@ -21,7 +21,7 @@ export function DraftRow({ id }: { id: string }): ReactNode {
 }
 
 function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
-  const { dictations } = useAccount();
+  const { drafts } = useAccount();
   const row = useRef<SwipeableMethods>(null);
   // A mouse that swipes also clicks when it lets go.
   const isSwiped = useRef(false);
@@ -35,7 +35,7 @@ function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
         action: "Delete",
       });
       row.current?.close();
-      if (agreed) await deleteDictation(dictations, draft.id);
+      if (agreed) await drafts.delete(draft.id);
     });
 
   return (

@@ -1,4 +1,5 @@
 /** The keys that change the recording without the microphone. */
+
 import { NO_MARKS, markedRange } from "@dictation/audio";
 import type { ReactNode } from "react";
 import { View } from "react-native";

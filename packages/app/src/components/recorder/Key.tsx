@@ -1,4 +1,5 @@
 /** The recorder's keys, and the raised card that holds them. */
+
 import type { Command } from "@dictation/audio";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";

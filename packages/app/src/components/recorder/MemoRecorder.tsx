@@ -1,13 +1,8 @@
 import { useEffect, type ReactNode } from "react";
-import { useAccount, useListIds } from "../../hooks/useAccount";
-import {
-  RecorderContext,
-  useMicrophoneDenied,
-  useOpenRecorder,
-  useRecorder,
-} from "../../hooks/useRecorder";
+import { useAccount } from "../../hooks/useAccount";
+import { useListIds } from "../../hooks/useDictations";
+import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../../hooks/useRecorder";
 import { useTask } from "../../hooks/useTask";
-import { ensureMemoDraft, sendDraft } from "../../state/dictations/draftActions";
 import { reportProblem } from "../../state/session/problems";
 import { MicrophoneDenied } from "../shell/Denied";
 import { DeleteKey, ModeKeys } from "./EditKeys";
@@ -18,11 +13,11 @@ import { MainKeys } from "./TransportKeys";
 
 /** A small recorder on the one memo that has not been sent yet. */
 export function MemoRecorder(): ReactNode {
-  const { dictations } = useAccount();
+  const { drafts } = useAccount();
   const [id] = useListIds("memoDrafts");
   useEffect(() => {
-    if (!id) ensureMemoDraft(dictations).catch(reportProblem);
-  }, [dictations, id]);
+    if (!id) drafts.ensureMemo().catch(reportProblem);
+  }, [drafts, id]);
   return id ? <OpenMemo key={id} id={id} /> : null;
 }
 
@@ -50,11 +45,8 @@ function OpenMemo({ id }: { id: string }): ReactNode {
 }
 
 function SendKey({ id }: { id: string }): ReactNode {
-  const account = useAccount();
-  const recorder = useRecorder();
+  const { drafts } = useAccount();
   const [, run] = useTask();
-  const send = (): Promise<void> =>
-    recorder.send({ type: "leave" }).then(() => sendDraft(account, id, []));
   return (
     <Key
       label="Send memo"
@@ -62,7 +54,7 @@ function SendKey({ id }: { id: string }): ReactNode {
       icon="send"
       ink="accent"
       disabled={useIsEmpty()}
-      onPress={() => run(send)}
+      onPress={() => run(() => drafts.send(id, []))}
     />
   );
 }

@@ -1,4 +1,5 @@
 /** What the recorder says about itself: the counter, what it is doing, and why it stopped. */
+
 import { barHeight, type RecorderView } from "@dictation/audio";
 import type { Dictation } from "@dictation/delivery";
 import type { ReactNode } from "react";

@@ -1,9 +1,10 @@
 /** The keys that move the cursor, play and record. */
+
 import type { Direction } from "@dictation/audio";
 import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";
+import { useAccount } from "../../hooks/useAccount";
 import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
-import { settings } from "../../state/session/settings";
 import { CommandKey, Key, KeyRow, type KeyProps } from "./Key";
 import { MODES } from "./wording";
 
@@ -44,6 +45,7 @@ export function StepKeys(): ReactNode {
 
 export function MainKeys(): ReactNode {
   const recorder = useRecorder();
+  const { settings } = useAccount();
   const pushToTalk = useValue(() => settings.get().pushToTalk);
   const listening = useRecorderView((view) => view.listening);
   const isTaking = useRecorderView(({ phase }) => phase === "starting" || phase === "recording");

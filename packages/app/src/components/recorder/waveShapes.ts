@@ -1,4 +1,5 @@
 /** The geometry of a waveform, as SVG paths. Its cost depends on the width alone. */
+
 import { barHeight, type Envelope, type Range } from "@dictation/audio";
 
 /** Points from one bar to the next. */

@@ -1,6 +1,6 @@
 import type { Dictation } from "@dictation/delivery";
 import type { ReactNode } from "react";
-import { useSendProgress } from "../../hooks/useAccount";
+import { useSendProgress } from "../../hooks/useDelivery";
 import { statusOf } from "../../state/sending/statusWording";
 import { Chip } from "../../ui/Chip";
 import { Line } from "../../ui/Layout";

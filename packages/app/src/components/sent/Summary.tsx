@@ -1,7 +1,8 @@
 import type { Dictation } from "@dictation/delivery";
 import { minutesAndSeconds, VOCABULARY_NAMES } from "@dictation/protocol";
 import type { ReactNode } from "react";
-import { useLinked, useRecipientName } from "../../hooks/useAccount";
+import { useLinked } from "../../hooks/useAccount";
+import { useRecipientName } from "../../hooks/useDelivery";
 import { officeName } from "../../ui/format";
 import { FactRow, Group } from "../../ui/Group";
 import { Labelled, Line } from "../../ui/Layout";

@@ -2,7 +2,6 @@ import { useValue } from "@legendapp/state/react";
 import { useKeepAwake } from "expo-keep-awake";
 import type { PropsWithChildren, ReactNode } from "react";
 import { LinkedContext, useAccount } from "../../hooks/useAccount";
-import { takeRunning$ } from "../../state/recorder/recordings";
 import { currentAccount, link } from "../../state/session/link";
 
 /** Gives screens the open account, and takes them all away with it. */
@@ -20,9 +19,11 @@ export function AccountFrame({ children }: PropsWithChildren): ReactNode {
 
 /** A screen that locks would end a take, and suspend the encoder. */
 function AwakeWhileBusy(): ReactNode {
-  const { sendProgress$ } = useAccount();
+  const { sendProgress$, recordings } = useAccount();
   const isBusy = useValue(
-    () => takeRunning$.get() || Object.values(sendProgress$.get()).some((it) => "fraction" in it),
+    () =>
+      recordings.takeRunning$.get() ||
+      Object.values(sendProgress$.get()).some((it) => "fraction" in it),
   );
   return isBusy && <Awake />;
 }

@@ -1,4 +1,5 @@
 /** The header options that every stack shares. */
+
 import { router, type NativeStackNavigationOptions } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, View, useWindowDimensions, type TextStyle } from "react-native";

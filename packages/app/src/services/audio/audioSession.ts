@@ -2,6 +2,7 @@
  * Hands iOS's one audio session between the microphone and the players. Android needs none of
  * this, and there `setAudioModeAsync` would also switch the speakerphone on.
  */
+
 import { setAudioModeAsync } from "expo-audio";
 import { Platform } from "react-native";
 import { nativeModule } from "../device/nativeModule";

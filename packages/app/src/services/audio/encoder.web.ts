@@ -9,8 +9,8 @@ import {
   WAVE,
   getFirstEncodableAudioCodec,
 } from "mediabunny";
-import type { EncodeAac } from "../contracts";
 import { disk, opfs } from "../storage/files.web";
+import type { EncodeAac } from "./contracts";
 
 /** Uses the browser's own encoder. Chromium on Linux has none for AAC, but has one for Opus. */
 export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codecs }) => {

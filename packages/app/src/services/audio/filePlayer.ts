@@ -2,6 +2,7 @@
  * Keeps expo-audio's file player from sounding unasked. It resumes by itself after a call or the
  * background, perhaps aloud, and tells us only afterwards. So one that has stopped has no volume.
  */
+
 import type { AudioPlayer } from "expo-audio";
 import { preparePlayback } from "./audioSession";
 

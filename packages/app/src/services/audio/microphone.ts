@@ -5,9 +5,9 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from "expo-audio";
-import type { MicrophoneAllowed } from "../contracts";
 import { writableFileAt } from "../storage/dataFolder";
 import { noteCaptureEnded, noteCaptureStarted, prepareCapture } from "./audioSession";
+import type { MicrophoneAllowed } from "./contracts";
 
 /** Never calls `onLost`: expo-audio tells a stream of no call and no change of route. */
 export const microphone: Microphone = {

@@ -1,6 +1,6 @@
 import { bytesOf, wavHeader, type Microphone } from "@dictation/audio";
-import type { MicrophoneAllowed } from "../contracts";
 import { disk } from "../storage/files";
+import type { MicrophoneAllowed } from "./contracts";
 
 /** A browser's processing is made for calls: it clips loud speech and gates soft syllables. */
 const UNPROCESSED = { autoGainControl: false, noiseSuppression: false, echoCancellation: false };

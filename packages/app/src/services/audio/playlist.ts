@@ -1,4 +1,5 @@
 /** One unbroken run of files on an expo-audio playlist, which tells how the run ended. */
+
 import { type AudioPlaylistStatus, createAudioPlaylist } from "expo-audio";
 
 /** A start that the system refuses, as during a call, and an unreadable file raise no event. */

@@ -1,7 +1,8 @@
 /** Small facts about where the app is running. */
+
 import { SIGN_IN } from "@dictation/protocol";
 import { openSettings } from "expo-linking";
-import type { PlatformInfo } from "../contracts";
+import type { PlatformInfo } from "./contracts";
 
 export const platformInfo: PlatformInfo = {
   suggestedAddress: "",

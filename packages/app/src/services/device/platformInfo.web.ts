@@ -1,6 +1,6 @@
 import { SIGN_IN } from "@dictation/protocol";
 import { prepareZXingModule } from "barcode-detector";
-import type { PlatformInfo } from "../contracts";
+import type { PlatformInfo } from "./contracts";
 
 // The camera's barcode decoder would otherwise come from a public CDN.
 prepareZXingModule({ overrides: { locateFile: () => "/zxing_reader.wasm" } });

@@ -1,7 +1,7 @@
 import { SCRATCH_FOLDER } from "@dictation/storage";
 import { shareAsync } from "expo-sharing";
-import type { ShareText } from "../contracts";
 import { writableFileAt } from "../storage/dataFolder";
+import type { ShareText } from "./contracts";
 import { newId } from "./ids";
 
 /** Leaves its file to the sweep, since the other app may read it after the sheet has closed. */

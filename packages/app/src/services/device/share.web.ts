@@ -1,4 +1,4 @@
-import type { ShareText } from "../contracts";
+import type { ShareText } from "./contracts";
 
 /** Desktop browsers have no share sheet to rely on, so the text is saved as a file. */
 export const shareText: ShareText = async (text) => {

@@ -1,4 +1,5 @@
 /** Turns the relative paths of our `Disk` into a phone's files. */
+
 import { Directory, File, Paths } from "expo-file-system";
 
 /** Joined to the documents folder at each use, since iOS can move an app's container. */

@@ -1,8 +1,8 @@
 import type { Disk } from "@dictation/storage";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "../contracts";
 import { nativeModule } from "../device/nativeModule";
+import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "./contracts";
 import { ensureFolder, fileAt, folderAt, writableFileAt } from "./dataFolder";
 
 /** Where the picker, the manipulator and the camera leave their copies of a photo. */

@@ -1,6 +1,6 @@
 import type { Disk } from "@dictation/storage";
 import { wrap } from "comlink";
-import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "../contracts";
+import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "./contracts";
 import type { Opfs } from "./opfs.worker";
 
 export const opfs = wrap<Opfs>(new Worker(new URL("./opfs.worker", window.location.href)));

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
-import type { KeyValues } from "../contracts";
+import type { KeyValues } from "./contracts";
 
 const store = createStore("records", "records");
 

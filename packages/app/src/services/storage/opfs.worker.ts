@@ -1,4 +1,5 @@
 /** The browser's disk. Only a worker may append to a file in place, so that a kill loses nothing. */
+
 import { expose, transfer } from "comlink";
 
 interface SyncHandle {

@@ -1,4 +1,5 @@
 /** A barcode may name a patient, so one reading is not enough to offer it. */
+
 import { barcodeSchema } from "@dictation/protocol";
 
 const EQUAL_READINGS = 3;

@@ -1,7 +1,7 @@
 import type { DictationStore, Dictation } from "@dictation/delivery";
-import { turnsByKey } from "@dictation/protocol";
 import { openRevisions, type Revisions } from "@dictation/storage";
 import { observable } from "@legendapp/state";
+import AsyncLock from "async-lock";
 import { z } from "zod";
 import type { RecordStore, Shelf } from "./recordStore";
 
@@ -20,7 +20,7 @@ export class Dictations implements DictationStore {
   readonly records$ = observable<Record<string, Dictation>>({});
   /** False while delivered dictations are still being read. */
   readonly complete$ = observable(false);
-  private readonly inTurn = turnsByKey();
+  private readonly lock = new AsyncLock();
   private shelves: Record<Shelf, string[]> = { open: [], delivered: [] };
   /** Every id that has been in memory, so that none that was added or deleted meanwhile is restored. */
   private readonly seen = new Set<string>();
@@ -87,7 +87,7 @@ export class Dictations implements DictationStore {
   }
 
   update(id: string, change: (current: Dictation) => Dictation): Promise<Dictation> {
-    return this.inTurn(id, async () => {
+    return this.lock.acquire(id, async () => {
       const current = this.require(id);
       const next = change(current);
       return next === current ? current : this.save(next);
@@ -103,18 +103,18 @@ export class Dictations implements DictationStore {
   }
 
   remove(id: string): Promise<void> {
-    return this.inTurn(id, async () => {
+    return this.lock.acquire(id, async () => {
       await this.store.remove(id);
       this.records$[id]!.delete();
     });
   }
 
   readText(id: string, kind: TextKind): Promise<string | null> {
-    return this.inTurn(id, async () => (await this.textOf(id, kind)).found?.text ?? null);
+    return this.lock.acquire(id, async () => (await this.textOf(id, kind)).found?.text ?? null);
   }
 
   saveText(id: string, text: string, kind: TextKind = "recognized"): Promise<void> {
-    return this.inTurn(id, async () => {
+    return this.lock.acquire(id, async () => {
       const stored = await this.textOf(this.require(id).id, kind);
       if (stored.found?.text !== text) await stored.save({ version: 1, text }).catch(failSave);
     });

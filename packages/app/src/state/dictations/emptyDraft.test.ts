@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { idsIn, emptyDraft } from "./emptyDraft";
+import { emptyDraft } from "./emptyDraft";
 
 const LETTER = {
   id: "letter",
@@ -20,17 +20,4 @@ test("a draft starts from its template, with recognition on if that has a vocabu
   });
   expect(make("a", { ...LETTER, defaultVocabulary: "none" }).recognize).toBe(false);
   expect(make("a", "memo")).toMatchObject({ kind: "memo", recognize: true, recipientId: null });
-});
-
-test("Sent lists what is undelivered first, then the newest, and no draft or memo", () => {
-  const all = ["failed", "done", "queued", "sent", "draft"].map((state, minute) => ({
-    ...make(state, LETTER, minute),
-    state,
-  }));
-  expect(idsIn("sent", [...all, { ...make("memo", "memo"), state: "sent" }])).toEqual([
-    "queued",
-    "failed",
-    "sent",
-    "done",
-  ]);
 });

@@ -1,5 +1,4 @@
-/** How a draft begins, and the order of the lists. */
-import { isUndelivered, type Dictation, type Quality } from "@dictation/delivery";
+import { type Dictation, type Quality } from "@dictation/delivery";
 import { LIMITS, type Template } from "@dictation/protocol";
 
 export type DraftSource = Template | "blank" | "memo";
@@ -41,23 +40,4 @@ export function emptyDraft(
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
-}
-
-export type ListName = "drafts" | "sent" | "memos" | "memoDrafts";
-
-export function listOf({ kind, state }: Dictation): ListName {
-  if (kind === "memo") return state === "draft" ? "memoDrafts" : "memos";
-  return state === "draft" ? "drafts" : "sent";
-}
-
-/** Undelivered ones first, then the newest. A change of status at the office moves no row. */
-export function idsIn(list: ListName, dictations: readonly Dictation[]): string[] {
-  return dictations
-    .filter((dictation) => listOf(dictation) === list)
-    .map((it) => ({
-      id: it.id,
-      rank: `${Number(isUndelivered(it))}${it.delivery?.queuedAt ?? it.updatedAt}`,
-    }))
-    .sort((a, b) => (a.rank < b.rank ? 1 : -1))
-    .map(({ id }) => id);
 }

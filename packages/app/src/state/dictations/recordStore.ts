@@ -1,7 +1,7 @@
 import { dictationSchema, type Dictation } from "@dictation/delivery";
 import { openRevisions, parseJson, type Disk } from "@dictation/storage";
 import { z } from "zod";
-import type { KeyValues } from "../../services/contracts";
+import type { KeyValues } from "../../services/storage/contracts";
 import { emptyDraft } from "./emptyDraft";
 
 /** The key tells the few records that launch needs from the many that are already at the office. */

@@ -1,4 +1,5 @@
 /** From edit list to the file that the office gets. Only what the list holds is rendered. */
+
 import { RESERVE_BYTES, byteOffsetOf, inspectM4a, renderWav } from "@dictation/audio";
 import type { PrepareAudio } from "@dictation/delivery";
 import { usableCodecs, messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
@@ -6,16 +7,16 @@ import { SCRATCH_FOLDER } from "@dictation/storage";
 import { encodeAac } from "../../services/audio/encoder";
 import { disk } from "../../services/storage/files";
 import type { Dictations } from "../dictations/dictations";
-import { withRecording } from "../recorder/recordings";
+import type { Recordings } from "../recorder/recordings";
 
 /** The encoder reports no progress, so rendering fills only this much of the bar. */
 const RENDER_SHARE = 0.5;
 const NO_ROOM =
   "There is not enough free storage to prepare this dictation. Free some, then retry.";
 
-export function audioPreparer(dictations: Dictations): PrepareAudio {
+export function audioPreparer(dictations: Dictations, recordings: Recordings): PrepareAudio {
   return ({ id, quality }, { codecs, signal, onProgress }) =>
-    withRecording(dictations, id, async ({ place, history, length }) => {
+    recordings.withRecording(id, async ({ place, history, length }) => {
       const { bitrate } = AUDIO_FORMATS[quality];
       const seconds = length / place.sampleRate;
       const wavPath = `${SCRATCH_FOLDER}/${id}.wav`;

@@ -1,4 +1,5 @@
 /** The words and the colour for where a dictation stands. */
+
 import {
   type SendProgress,
   isInQueue,

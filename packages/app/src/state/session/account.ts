@@ -1,10 +1,12 @@
-/** One user at one office: their dictations, and the workers that deliver them. */
+/** One user at one office: it owns their records, recordings, workers and locks. */
+
 import {
   Outbox,
   StatusSync,
   systemClock,
   type SendProgress,
   type OfficeApi,
+  type DeviceState,
 } from "@dictation/delivery";
 import { observable, observe, type Observable } from "@legendapp/state";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
@@ -12,15 +14,22 @@ import { disk } from "../../services/storage/files";
 import { keyValues } from "../../services/storage/keyValues";
 import { counted } from "../../ui/format";
 import { Dictations } from "../dictations/dictations";
+import { DraftActions } from "../dictations/draftActions";
+import { DraftPhotos } from "../dictations/draftPhotos";
 import { RecordStore } from "../dictations/recordStore";
-import { recoverDrafts } from "../recorder/recordings";
+import { Recordings } from "../recorder/recordings";
 import { audioPreparer } from "../sending/prepareAudio";
 import { currentDeviceState } from "./deviceState";
 import { reportProblem } from "./problems";
+import { savedSettings, type SavedSettings } from "./settings";
 
 export interface Account {
   api: OfficeApi;
+  settings: SavedSettings;
   dictations: Dictations;
+  recordings: Recordings;
+  photos: DraftPhotos;
+  drafts: DraftActions;
   outbox: Outbox;
   status: StatusSync;
   sendProgress$: Observable<Record<string, SendProgress>>;
@@ -47,14 +56,20 @@ export async function openAccount({
   const dictations = new Dictations(
     new RecordStore(keyValues, disk, `accounts/${owner.slice(0, 32)}`),
   );
-  await dictations.loadOpen();
+  const settings = savedSettings();
+  await Promise.all([settings.load(), dictations.loadOpen()]);
+  const recordings = new Recordings(dictations, settings);
+  const photos = new DraftPhotos(dictations);
+  const deviceNow = (): DeviceState => currentDeviceState(settings.get().wifiOnly);
+  const recoverDrafts = (): Promise<void> =>
+    recordings.recover(dictations.all().map(({ id }) => id));
 
   const sendProgress$ = observable<Record<string, SendProgress>>({});
   const shared = {
     api,
     store: dictations,
     clock: systemClock,
-    device: currentDeviceState(),
+    device: deviceNow(),
     onRefused,
     onError: reportProblem,
   };
@@ -62,12 +77,12 @@ export async function openAccount({
   const outbox = new Outbox({
     ...shared,
     authorCode,
-    prepareAudio: audioPreparer(dictations),
+    prepareAudio: audioPreparer(dictations, recordings),
     onProgress: (byId) => sendProgress$.set(byId),
   });
   const stopObserving = observe(() => {
-    outbox.setDeviceState(currentDeviceState());
-    status.setDeviceState(currentDeviceState());
+    outbox.setDeviceState(deviceNow());
+    status.setDeviceState(deviceNow());
   });
 
   async function loadRest(): Promise<void> {
@@ -77,7 +92,7 @@ export async function openAccount({
       `${counted(damaged, "dictation record")} could not be read. ${restored} came back from the files on this device.`,
     );
     outbox.syncNow();
-    void recoverDrafts(dictations);
+    void recoverDrafts();
   }
 
   // Drafts is usable while these run.
@@ -85,12 +100,24 @@ export async function openAccount({
     outbox.start().catch(reportProblem),
     loadRest().catch(reportProblem),
   ]);
-  void recoverDrafts(dictations);
+  void recoverDrafts();
 
   async function close(): Promise<void> {
     stopObserving();
     await Promise.all([outbox.stop(), started.then(() => status.stop())]);
   }
 
-  return { api, dictations, outbox, status, sendProgress$, close };
+  const drafts = new DraftActions({ dictations, recordings, photos, outbox, settings });
+  return {
+    api,
+    settings,
+    dictations,
+    recordings,
+    photos,
+    drafts,
+    outbox,
+    status,
+    sendProgress$,
+    close,
+  };
 }

@@ -1,4 +1,5 @@
 /** The network and the foreground, as observables. */
+
 import type { DeviceState, Connection } from "@dictation/delivery";
 import { observable } from "@legendapp/state";
 import {
@@ -9,16 +10,15 @@ import {
 } from "expo-network";
 import { AppState } from "react-native";
 import { reportProblem } from "./problems";
-import { settings } from "./settings";
 
 const connection$ = observable<Connection>("offline");
 export const foreground$ = observable(true);
 
-export function currentDeviceState(): DeviceState {
+export function currentDeviceState(wifiOnly: boolean): DeviceState {
   return {
     connection: connection$.get(),
     foreground: foreground$.get(),
-    wifiOnly: settings.get().wifiOnly,
+    wifiOnly,
   };
 }
 

@@ -5,7 +5,6 @@ import { claimStorage, disk } from "../../services/storage/files";
 import { watchDeviceState } from "./deviceState";
 import { currentAccount, link, refreshPairing, resumeLink } from "./link";
 import { reportProblem } from "./problems";
-import { settings } from "./settings";
 
 export const launch$ = observable<"due" | "loading" | "otherTab" | "ready" | "failed">("due");
 
@@ -16,7 +15,7 @@ export async function launch(): Promise<void> {
   try {
     await claimStorage(() => launch$.set("otherTab"));
     watchDeviceState();
-    await Promise.all([settings.load(), link.load(), disk.remove(SCRATCH_FOLDER)]);
+    await Promise.all([link.load(), disk.remove(SCRATCH_FOLDER)]);
     await resumeLink();
   } catch (error) {
     reportProblem(error);

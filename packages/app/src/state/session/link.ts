@@ -1,4 +1,5 @@
 /** The way from an address, through sign-in and pairing, to an open account, and back out. */
+
 import {
   Tokens,
   discoverOffice,
@@ -17,10 +18,9 @@ import { showSignInPage } from "../../services/office/signInPage";
 import { sendFile } from "../../services/office/upload";
 import { disk } from "../../services/storage/files";
 import { secretStore } from "../../services/storage/secretStore";
-import { takeRunning$ } from "../recorder/recordings";
 import { openAccount, type Account } from "./account";
 import { reportProblem } from "./problems";
-import { stored } from "./savedValue";
+import { savedValue } from "./savedValue";
 
 const linkSchema = z.object({
   /** Which screen asks for what is missing, while there is no pairing. */
@@ -33,7 +33,7 @@ const linkSchema = z.object({
 });
 type Link = z.infer<typeof linkSchema>;
 
-export const link = stored<Link>("link", linkSchema, {
+export const link = savedValue<Link>("link", linkSchema, {
   step: "address",
   office: null,
   signedIn: false,
@@ -137,7 +137,7 @@ async function leave(changes: Partial<Link>): Promise<void> {
 }
 
 async function leaveRefused(account: Account): Promise<void> {
-  await when(() => !takeRunning$.get());
+  await when(() => !account.recordings.takeRunning$.get());
   if (account !== currentAccount()) return;
   linkProblem$.set(
     "Your office no longer accepts this sign-in. Sign in again. Your dictations are kept.",

@@ -1,4 +1,5 @@
 /** Failures that have no field or screen of their own to show in. */
+
 import { messageOf } from "@dictation/protocol";
 import { observable } from "@legendapp/state";
 

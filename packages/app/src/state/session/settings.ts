@@ -1,7 +1,7 @@
 import { modeSchema } from "@dictation/audio";
 import { qualitySchema } from "@dictation/delivery";
 import { z } from "zod";
-import { stored } from "./savedValue";
+import { savedValue, type SavedValue } from "./savedValue";
 
 const settingsSchema = z.object({
   pushToTalk: z.boolean(),
@@ -11,9 +11,13 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const settings = stored<Settings>("settings", settingsSchema, {
-  pushToTalk: false,
-  defaultMode: "insert",
-  quality: "standard",
-  wifiOnly: false,
-});
+export type SavedSettings = SavedValue<Settings>;
+
+export function savedSettings(): SavedSettings {
+  return savedValue<Settings>("settings", settingsSchema, {
+    pushToTalk: false,
+    defaultMode: "insert",
+    quality: "standard",
+    wifiOnly: false,
+  });
+}

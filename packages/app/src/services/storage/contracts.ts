@@ -19,28 +19,3 @@ export interface KeyValues {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
-
-/** Whether the microphone may be used. With `ask`, the system may put its question to the user. */
-export type MicrophoneAllowed = (ask: boolean) => Promise<boolean>;
-
-export interface EncodeJob {
-  wavPath: string;
-  /** Must not exist yet; its folder does. */
-  outputPath: string;
-  bitrate: number;
-  /** The codecs that the office takes. Phones always write AAC. */
-  codecs: readonly string[];
-}
-export type EncodeAac = (job: EncodeJob) => Promise<void>;
-
-/** Hands the text to another app, as a `.txt` file. */
-export type ShareText = (text: string) => Promise<void>;
-
-export interface PlatformInfo {
-  /** What Server Link starts with. */
-  suggestedAddress: string;
-  signInClient: { clientId: string; redirectUri: string };
-  openSettings(): Promise<void>;
-  /** Tells the user where to grant a permission that was denied. */
-  permissionHelp: string;
-}
