@@ -6,7 +6,7 @@ import { expect, test } from "./support/test";
 test.use({ setup: { code: "004711" } });
 test.beforeEach(async ({ author }) => {
   await author.link();
-  await author.newDraft();
+  await author.beginDictation();
 });
 
 test("check 10: photo limit", async ({ author }) => {

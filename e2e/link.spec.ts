@@ -63,7 +63,7 @@ test("one user's queued dictation waits for that user, unseen by the next", asyn
   };
   await author.link("lawyer");
   await device.context.setOffline(true);
-  await author.newDraft();
+  await author.beginDictation();
   await author.speak(1.5);
   await author.tap("Send", "Send now");
 
@@ -82,7 +82,7 @@ test("a refused sign-in waits for the take to end, and deletes no work", async (
   device,
 }) => {
   await author.link();
-  await author.newDraft();
+  await author.beginDictation();
   let refuse;
   const recording = new Promise((resolve) => (refuse = resolve));
   await device.context.route("**/pair", async (route) => {

@@ -10,7 +10,7 @@ for (const [quality, kbps] of [
     await author.link();
     await author.tab("Settings");
     await author.choose(quality);
-    await author.newDraft();
+    await author.beginDictation();
     const first = await author.speak(8);
     await author.goTo(6);
     const inserted = await author.speak(1.5);
@@ -24,9 +24,9 @@ for (const [quality, kbps] of [
     expectPieces(await author.piecesOf(stored), [
       [0, 1],
       [2.5, 3.5],
-      [0, overwritten],
+      [0, overwritten, "third"],
       [3.5 + overwritten, 6],
-      [0, inserted],
+      [0, inserted, "second"],
       [6, first],
     ]);
     const { audio, durationMs, title } = stored.metadata;

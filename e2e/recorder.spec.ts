@@ -4,7 +4,7 @@ import { expect, expectPieces, test } from "./support/test";
 test.beforeEach(({ author }) => author.link());
 
 test("check 2: a new draft from a template", async ({ author }) => {
-  await author.newDraft();
+  await author.beginDictation();
   const spoken = await author.speak(10);
   await author.tap("Back");
   await expect(author.button(/^Letter/)).toHaveText(/^LetterLetter.*0:1[01]Just now$/);
@@ -14,7 +14,7 @@ test("check 2: a new draft from a template", async ({ author }) => {
 });
 
 test("check 3: insert", async ({ author }) => {
-  await author.newDraft();
+  await author.beginDictation();
   const first = await author.speak(10);
   await author.tap("Jump to start", "Forward 5 seconds");
   const inserted = await author.speak(3);
@@ -34,7 +34,7 @@ test("check 3: insert", async ({ author }) => {
   const played = (await author.page.evaluate(() => window.played.join())).split(",").map(Number);
   const expected = [
     [0, 5],
-    [0, inserted],
+    [0, inserted, "second"],
     [5, first],
   ];
   expectPieces(piecesIn(played), expected);
@@ -42,7 +42,7 @@ test("check 3: insert", async ({ author }) => {
 });
 
 test("check 4: overwrite", async ({ author }) => {
-  await author.newDraft();
+  await author.beginDictation();
   await author.speak(10);
   await author.goTo(8);
   await author.choose("Overwrite");
@@ -50,12 +50,12 @@ test("check 4: overwrite", async ({ author }) => {
   expect(Math.abs((await author.seconds("duration")) - 12)).toBeLessThan(1);
   expectPieces(await author.piecesOf(await author.send()), [
     [0, 8],
-    [0, overwritten],
+    [0, overwritten, "second"],
   ]);
 });
 
 test("check 5: cut", async ({ author }) => {
-  await author.newDraft();
+  await author.beginDictation();
   const spoken = await author.speak(12);
   await author.cut(2, 4);
   expect(await author.seconds("duration")).toBeCloseTo(spoken - 2, 0);
@@ -68,7 +68,7 @@ test("check 5: cut", async ({ author }) => {
 test.describe(() => {
   test.use({ setup: { browser: { permissions: [] } } });
   test("check 11: microphone denied", async ({ author }) => {
-    await author.newDraft();
+    await author.beginDictation();
     await expect(author.text("Microphone access is off")).toBeVisible();
     await expect(author.button("Open settings")).toBeVisible();
     await expect(author.button("Record")).toBeHidden();
@@ -79,7 +79,7 @@ test("a take survives a killed browser, in its mode and place, and can be undone
   author,
   device,
 }) => {
-  await author.newDraft();
+  await author.beginDictation();
   const first = await author.speak(8);
   await author.goTo(2);
   await author.choose("Overwrite");
@@ -89,7 +89,7 @@ test("a take survives a killed browser, in its mode and place, and can be undone
 
   await device.launch();
   await author.tap(/Recording recovered/);
-  await expect(author.text(/What you said was recovered/)).toBeVisible();
+  await expect(author.text(/\d s was recovered/)).toBeVisible();
   const end = await author.seconds("cursor");
   expect(end).toBeGreaterThanOrEqual(5);
   await author.tap("Undo");
@@ -97,7 +97,7 @@ test("a take survives a killed browser, in its mode and place, and can be undone
   await author.tap("Redo");
   expectPieces(await author.piecesOf(await author.send()), [
     [0, 2],
-    [0, end - 2],
+    [0, end - 2, "second"],
     [end, first],
   ]);
 });
@@ -106,12 +106,12 @@ test("the waveform scrubs and zooms, marks drag and swap, and holding rewind win
   author,
 }) => {
   const { page } = author;
-  await author.newDraft();
+  await author.beginDictation();
   const spoken = await author.speak(7);
   const waveform = page.getByTestId("waveform");
   await author.drag(waveform, 100);
   await expect.poll(() => author.seconds("cursor")).toBeCloseTo(spoken - 3, 0);
-  await author.tap("Zoom in");
+  await author.tap("More", "Zoom in");
   await author.drag(waveform, -100);
   await expect.poll(() => author.seconds("cursor")).toBeCloseTo(spoken - 2, 0);
 
@@ -140,10 +140,10 @@ test("a deleted recording comes back after a restart, and a swiped draft takes i
   author,
 }) => {
   const { page } = author;
-  await author.newDraft();
+  await author.beginDictation();
   const spoken = await author.speak(1.5);
   await page.getByRole("switch", { name: "Priority" }).click();
-  await author.tap("Delete recording");
+  await author.tap("More", "Delete recording");
   await author.confirm("Delete");
   await expect(page.getByTestId("duration")).toHaveText("0:00.0");
   await page.reload();
@@ -177,7 +177,7 @@ test("push-to-talk records while held, in the default mode, and a quick tap leav
   await author.tab("Settings");
   await page.getByRole("switch", { name: "Push-to-talk" }).click();
   await author.choose("Overwrite");
-  await author.newDraft();
+  await author.beginDictation();
   await expect(page.getByTestId("phase")).toHaveText("Overwrite mode");
 
   await author.button("Hold to talk").hover();

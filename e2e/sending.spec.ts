@@ -3,7 +3,7 @@ import { expect, expectPieces, test } from "./support/test";
 test.beforeEach(({ author }) => author.link());
 
 test("check 6: send is blocked without a recipient", async ({ author, office }) => {
-  await author.newDraft("Note");
+  await author.beginDictation("Note");
   await author.speak(1.5);
   await author.tap("Send");
   await expect(author.text("Recipient required")).toBeVisible();
@@ -18,7 +18,7 @@ test("check 6: send is blocked without a recipient", async ({ author, office }) 
 
 test("check 7: offline queue", async ({ author, office, device }) => {
   await device.context.setOffline(true);
-  await author.newDraft();
+  await author.beginDictation();
   const spoken = await author.speak(2);
   await author.tap("Send", "Send now");
   await expect(author.button(/^Letter/)).toContainText("Waiting for network");
@@ -31,7 +31,7 @@ test("check 7: offline queue", async ({ author, office, device }) => {
 });
 
 test("check 8: status update", async ({ author, office }) => {
-  await author.newDraft();
+  await author.beginDictation();
   await author.speak(1.5);
   const { serverId } = await author.send();
   await office.setState(serverId, "done", "Dear Ms <b>Abara</b>,");
@@ -53,7 +53,7 @@ test("a dictation that the office refuses shows why, and can be corrected and se
   await device.context.route("**/dictations", (route) => route.fulfill({ status: 422, json }), {
     times: 1,
   });
-  await author.newDraft();
+  await author.beginDictation();
   const first = await author.speak(2);
   await author.tap("Send", "Send now", /Failed.*The typing pool is closed/, "Back to Drafts");
   await author.button("New dictation").waitFor();
@@ -71,7 +71,7 @@ test("a Wi-Fi login page in place of the receipt is tried again", async ({ autho
     (route) => route.fulfill({ contentType: "text/html", body: "<h1>Guest Wi-Fi</h1>" }),
     { times: 1 },
   );
-  await author.newDraft();
+  await author.beginDictation();
   await author.speak(1.5);
   await author.tap("Send", "Send now");
   await expect(author.button(/^Letter/)).toContainText("Next try at");
@@ -83,7 +83,7 @@ test("a dictation stays sent when the browser is killed right afterwards", async
   author,
   device,
 }) => {
-  await author.newDraft();
+  await author.beginDictation();
   // Long enough for a store that saves late to hold the draft, and nothing after it.
   await author.speak(6);
   await author.send();

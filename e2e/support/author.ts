@@ -64,7 +64,7 @@ export class Author {
     await this.button("New dictation").waitFor();
   }
 
-  async newDraft(template = "Letter"): Promise<void> {
+  async beginDictation(template = "Letter"): Promise<void> {
     await this.tab("Drafts");
     await this.tap("New dictation", new RegExp(`^${template}.*Vocabulary`));
     await this.page.getByTestId("cursor").waitFor();
@@ -82,7 +82,9 @@ export class Author {
   }
 
   async untilIdle(): Promise<void> {
-    await expect(this.page.getByTestId("phase")).toHaveText(/mode$/, { timeout: 30_000 });
+    await expect(this.page.getByTestId("phase")).toHaveText(/mode$|marked range$/, {
+      timeout: 30_000,
+    });
   }
 
   /** Records about that long, and returns how long it really was. */

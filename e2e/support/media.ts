@@ -9,7 +9,7 @@ const START_HERTZ = 300;
 const HERTZ_PER_SECOND = 150;
 export const DECODE_RATE = 16_000;
 
-/** A rising tone. It starts again with each take, and its pitch says how far into a take a sample was. */
+/** A rising tone on a loop. Its pitch says when a sample was heard. */
 export function tapeWav(): Buffer {
   const samples = new Int16Array(TAPE_RATE * TAPE_SECONDS).map((_, i) => {
     const t = i / TAPE_RATE;
@@ -18,7 +18,7 @@ export function tapeWav(): Buffer {
   return Buffer.concat([wavHeader(TAPE_RATE, samples.length), bytesOf(samples)]);
 }
 
-/** The stretches of tape that the audio is made of, as `[from, to]` in seconds of their takes. */
+/** The stretches of tape that the audio is made of, as `[from, to]` in seconds. */
 export function piecesIn(samples: number[]): number[][] {
   const step = 0.05;
   const size = step * DECODE_RATE;
@@ -40,11 +40,17 @@ export function piecesIn(samples: number[]): number[][] {
   );
 }
 
+/** The shortest way around the tape's loop that comes to the same place. */
+export function onTheLoop(seconds: number): number {
+  return seconds - TAPE_SECONDS * Math.round(seconds / TAPE_SECONDS);
+}
+
 function runsOf(pieces: [number, number][], slack: number): [number, number][] {
   const runs: [number, number][] = [];
   for (const [from, to] of pieces) {
     const last = runs.at(-1);
-    if (last && Math.abs(from - last[1]) < slack) last[1] = to;
+    const gap = last ? onTheLoop(from - last[1]) : Infinity;
+    if (last && Math.abs(gap) < slack) last[1] += gap + to - from;
     else runs.push([from, to]);
   }
   return runs;

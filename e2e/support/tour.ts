@@ -54,7 +54,7 @@ export async function tour(author, look) {
   await author.tap("Back");
   await author.button(/^Reply/).waitFor();
   await look("drafts");
-  await author.tap(/^Reply/, "Delete recording");
+  await author.tap(/^Reply/, "More", "Delete recording");
   await author.button("Cancel").waitFor();
   await look("confirm");
   await author.confirm("Cancel");
@@ -71,7 +71,7 @@ export async function tour(author, look) {
   await author.button(/Done/).waitFor();
 
   await context.setOffline(true);
-  await author.newDraft("Pleading");
+  await author.beginDictation("Pleading");
   await author.speak(1.5);
   await author.tap("Send", "Send now");
   await author.button(/Waiting for network/).waitFor();

@@ -1,6 +1,5 @@
 import { AppFrame } from "@dictation/app/components/shell/AppFrame";
-import { currentAccount, link } from "@dictation/app/state/session/link";
-import { useValue } from "@legendapp/state/react";
+import { useLink, useOpenAccount } from "@dictation/app/hooks/useSession";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -10,7 +9,8 @@ const ROUTES = { address: "link", signIn: "sign-in", linked: "(account)" };
 
 /** Exactly one of the three is open at a time, and the link's state says which. */
 export default function RootLayout(): ReactNode {
-  const open = useValue(() => ROUTES[currentAccount() ? "linked" : link.get().step]);
+  const { step } = useLink();
+  const open = ROUTES[useOpenAccount() ? "linked" : step];
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>

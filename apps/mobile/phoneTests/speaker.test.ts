@@ -15,7 +15,7 @@ let queue: SpeakerQueue;
 
 /** Queues the signal in windows of one second. */
 async function play(seconds: number): Promise<void> {
-  queue = await settle(speaker.open(RATE, listener));
+  queue = await settle(speaker.open(RATE, 1, listener));
   for (let second = 0; second < seconds; second++) await queue.add(signal(second * RATE, RATE));
 }
 
@@ -137,8 +137,9 @@ test("a full disk rejects the add, and the windows before it still play", async 
 });
 
 test("is audible straight after a take, without switching the speakerphone on", async () => {
-  const take = await microphone.capture("take.wav", RATE, () => {});
-  await take.stop();
+  const close = microphone.open(RATE, { onSamples() {}, onLost() {} });
+  await pass(500);
+  close();
   await pass(70);
   await play(1);
   await pass(2000);

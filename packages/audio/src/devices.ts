@@ -1,21 +1,30 @@
 /** What the recorder needs of a platform. Implementations hold no rules. */
 
 export interface Microphone {
+  /** Whether it must be closed for anything to be played. */
+  blocksPlayback: boolean;
+  /** With `ask`, the system may put its question to the user. */
+  isAllowed(ask: boolean): Promise<boolean>;
   /**
-   * Streams mono 16-bit audio into a new WAV file with a 44-byte header, making its folder if need
-   * be. The header states the real rate, which may differ from the one asked for. `onLost` is for
-   * a platform that knows when it loses the microphone; the recorder also watches the file.
+   * Begins to open it, and returns the function that closes it, also while it is still opening.
+   * The listener hears nothing after that call, and it may be opened again at once.
    */
-  capture(path: string, sampleRate: number, onLost: () => void): Promise<Capture>;
+  open(sampleRate: number, listener: MicrophoneListener): () => void;
 }
 
-export interface Capture {
-  /** Settles once the microphone is off and the file has stopped growing, even if it rejects. */
-  stop(): Promise<void>;
+/** `interrupted` is a call or another app. `failed` is a microphone that did not open. */
+export type MicrophoneLoss = "interrupted" | "unplugged" | "failed";
+
+export interface MicrophoneListener {
+  /** Mono audio, the listener's to keep. The rate may differ from the one that was asked for. */
+  onSamples(samples: Int16Array, sampleRate: number): void;
+  /** For a platform that knows. The recorder also notices when samples just stop coming. */
+  onLost(cause: MicrophoneLoss): void;
 }
 
 export interface Speaker {
-  open(sampleRate: number, listener: SpeakerListener): Promise<SpeakerQueue>;
+  /** At a `speed` above 1 the pitch is kept. */
+  open(sampleRate: number, speed: number, listener: SpeakerListener): Promise<SpeakerQueue>;
 }
 
 export interface SpeakerListener {
@@ -28,7 +37,7 @@ export interface SpeakerListener {
 export interface SpeakerQueue {
   /** Plays these samples after those added before. The first call starts the sound. */
   add(samples: Int16Array): Promise<void>;
-  /** How many samples have been heard since `open`. */
+  /** How many of the added samples have been heard. */
   played(): number;
   /** Silences the queue at once, also during an `add`. The listener hears nothing afterwards. */
   close(): void;

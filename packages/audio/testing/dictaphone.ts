@@ -7,7 +7,7 @@ import { firstDifference, noise, seededRandom } from "./signals";
 
 export const RATE = 16_000;
 
-export const wait = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
+export const wait = (seconds) => vi.advanceTimersByTimeAsync(Math.round(seconds * 1000));
 
 /** A recorder on a fake clock, disk, microphone and speaker, holding `seconds` of earlier audio. */
 export async function dictaphone({
@@ -20,20 +20,23 @@ export async function dictaphone({
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const place = { disk, folder: "draft", sampleRate, limit: limitSeconds * sampleRate };
-  const recording = await Recording.open(place);
-  if (original.length > 0) await addTake(recording, { mode: "insert", at: 0 }, original);
+  if (original.length > 0)
+    await addTake(await Recording.open(place), { mode: "insert", at: 0 }, original);
 
-  const microphone = new FakeMicrophone(disk);
+  const microphone = new FakeMicrophone();
   const speaker = new FakeSpeaker();
   const onCue = vi.fn();
   const onEdited = vi.fn();
-  const recorder = new Recorder(recording, {
+  const onStorageLow = vi.fn();
+  const recorder = await Recorder.open(place, {
     microphone,
     speaker,
     mode: "insert",
     onCue,
     onEdited,
+    onStorageLow,
   });
+  const { recording } = recorder;
 
   async function tap(type, more) {
     let isDone = false;
@@ -51,6 +54,7 @@ export async function dictaphone({
     speaker,
     onCue,
     onEdited,
+    onStorageLow,
     tap,
     seek,
     get view() {
@@ -59,12 +63,16 @@ export async function dictaphone({
     /** A stretch of the earlier audio, in seconds. */
     old: (from = 0, to = Infinity) =>
       original.subarray(Math.round(from * sampleRate), Math.round(to * sampleRate)),
-    /** The buffer that is under way at the pause makes up the last tenth of a second. */
+    /** Records exactly that long: from 50 ms before the press to the end of the last buffer. */
     async speak(duration) {
+      await wait(microphone.untilNextBuffer() / 1000);
+      const from = performance.now();
+      const early = microphone.isOn ? 0.05 : 0;
+      await wait(early);
       await tap("record");
-      await wait(duration - 0.05);
+      await wait(duration - 0.05 - early);
       await tap("pause");
-      return microphone.take(-1);
+      return microphone.heard(from);
     },
     async mark(start, end) {
       await seek(start);

@@ -1,54 +1,64 @@
-import { bytesOf, wavHeader } from "../src";
 import { joined, noise, seededRandom } from "./signals";
 
 const BUFFER_MS = 100;
 
-/** Like the phones' stream: a buffer every 100 ms, none drained at stop, and no word of a fault. */
+/** Like the phones' stream: a buffer every 100 ms, none drained at close, and no word of a stall. */
 export class FakeMicrophone {
-  /** What reached each take's file. */
-  takes = [];
-  open = 0;
-  startDelayMs = 30;
+  blocksPlayback = false;
+  allowed = true;
+  isOn = false;
+  startDelayMs = 0;
   stalled = false;
   /** A rate to use in place of the one asked for. */
   rate = null;
   random = seededRandom(1);
+  /** `from` counts the samples since it was opened. */
   source = (length) => noise(length, this.random);
+  /** Every buffer that it delivered, and when. */
+  delivered = [];
 
-  constructor(disk) {
-    this.disk = disk;
+  async isAllowed() {
+    return this.allowed;
   }
 
-  take(index) {
-    return joined(...this.takes.at(index));
-  }
-
-  async capture(path, askedRate, onLost) {
-    await new Promise((resolve) => setTimeout(resolve, this.startDelayMs));
-    if (await this.disk.size(path)) throw new Error(`${path} would be appended to`);
+  open(askedRate, listener) {
+    if (this.isOn) throw new Error("The microphone is open already.");
     const rate = this.rate ?? askedRate;
     const length = (rate * BUFFER_MS) / 1000;
-    await this.disk.append(path, wavHeader(rate, 0));
-    const buffers = [];
-    let writeError;
-    this.takes.push(buffers);
-    this.lose = onLost;
-    this.open++;
-    const timer = setInterval(() => {
-      if (this.stalled || writeError) return;
-      const buffer = this.source(length, buffers.length * length);
-      this.disk.append(path, bytesOf(buffer)).then(
-        () => buffers.push(buffer),
-        (error) => (writeError = error),
-      );
-    }, BUFFER_MS);
-    return {
-      stop: async () => {
-        clearInterval(timer);
-        this.open--;
-        if (writeError) throw writeError;
-      },
+    let position = 0;
+    let timer;
+    const deliver = () => {
+      timer = setTimeout(deliver, BUFFER_MS);
+      if (!this.allowed) return listener.onLost("failed");
+      if (this.stalled) return;
+      const samples = this.source(length, position);
+      position += length;
+      this.delivered.push({ samples, at: performance.now() });
+      listener.onSamples(samples, rate);
     };
+    timer = setTimeout(deliver, this.startDelayMs + BUFFER_MS);
+    this.lose = listener.onLost;
+    this.isOn = true;
+    return () => {
+      clearTimeout(timer);
+      this.isOn = false;
+    };
+  }
+
+  /** What it heard between two times of the clock. */
+  heard(from, to = Infinity) {
+    const parts = this.delivered.map(({ samples, at }) => {
+      const index = (time) =>
+        Math.max(0, Math.floor(((time - at + BUFFER_MS) * samples.length) / BUFFER_MS));
+      return samples.subarray(index(from), index(to));
+    });
+    return joined(...parts);
+  }
+
+  /** Milliseconds until the buffer that is filling arrives. 0 if it has only just begun. */
+  untilNextBuffer() {
+    const since = performance.now() - (this.delivered.at(-1)?.at ?? -Infinity);
+    return this.isOn && since < BUFFER_MS ? (BUFFER_MS - since) % BUFFER_MS : 0;
   }
 }
 
@@ -63,7 +73,8 @@ export class FakeSpeaker {
     return joined(...this.runs);
   }
 
-  async open(sampleRate, listener) {
+  async open(recordedRate, speed, listener) {
+    const sampleRate = recordedRate * speed;
     let samples = new Int16Array();
     let since, timer;
     let isClosed = false;
@@ -83,7 +94,7 @@ export class FakeSpeaker {
         samples = joined(samples, window);
         clearTimeout(timer);
         timer = setTimeout(
-          listener.onDrained,
+          () => listener.onDrained(),
           Math.ceil(since + (1000 * samples.length) / sampleRate - performance.now()),
         );
       },

@@ -2,7 +2,7 @@
 
 import { bytesOf, wavHeader, type Recording } from "../src";
 import type { Placement } from "../src/edit/editList";
-import { render } from "../src/playback/render";
+import { assemble } from "../src/playback/assemble";
 import { takePath } from "../src/takes/takeFiles";
 
 export async function addTake(
@@ -19,8 +19,9 @@ export async function addTake(
   await recording.finishTake(follower, placement, follower.length);
 }
 
+/** As spoken, before levelling. */
 export async function samplesOf(recording: Recording) {
   const samples = new Int16Array(recording.length);
-  await render(recording.place, recording.history.list, 0, samples);
+  await assemble(recording.place, recording.history.list, 0, samples);
   return samples;
 }

@@ -1,3 +1,4 @@
 export * from "./disk";
 export * from "./json";
 export * from "./revisions";
+export * from "./storedFormat";

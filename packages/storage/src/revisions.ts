@@ -1,6 +1,5 @@
-import type { z } from "zod";
 import type { Disk } from "./disk";
-import { parseJson } from "./json";
+import { NewerFormatError, type StoredFormat } from "./storedFormat";
 
 export async function readWhole(disk: Disk, path: string): Promise<Uint8Array> {
   const bytes = new Uint8Array(await disk.size(path));
@@ -15,15 +14,20 @@ export async function readWhole(disk: Disk, path: string): Promise<Uint8Array> {
 export interface Revisions<T> {
   /** The newest value that was whole when the folder was opened. */
   found: T | null;
-  /** One call at a time. */
+  /** Whether a later save than that was torn. The user must hear of it. */
+  fellBack: boolean;
+  /** One call at a time. A save that rejects is taken back, so it never turns up later. */
   save(value: T): Promise<void>;
 }
 
-/** Rejects if the disk does: a file that cannot be read now is not a damaged one. */
+/**
+ * Rejects if the disk does, since a file that cannot be read now is not a damaged one, and with a
+ * `NewerFormatError` if a later app wrote the value.
+ */
 export async function openRevisions<T>(
   disk: Disk,
   folder: string,
-  schema: z.ZodType<T>,
+  format: StoredFormat<T>,
 ): Promise<Revisions<T>> {
   const pathOf = (revision: number): string => `${folder}/${revision}.json`;
   const onDisk = new Set((await numberedFiles(disk, folder)).reverse());
@@ -31,8 +35,12 @@ export async function openRevisions<T>(
   let lastGood = 0;
   let found: T | null = null;
   for (const revision of onDisk) {
-    found = parseJson(new TextDecoder().decode(await readWhole(disk, pathOf(revision))), schema);
-    if (found === null) continue;
+    const { kind, value } = format.read(
+      new TextDecoder().decode(await readWhole(disk, pathOf(revision))),
+    );
+    if (kind === "newer") throw new NewerFormatError();
+    if (kind !== "whole") continue;
+    found = value;
     lastGood = revision;
     break;
   }
@@ -44,11 +52,17 @@ export async function openRevisions<T>(
       onDisk.delete(revision);
     }
     onDisk.add(++newest);
-    await disk.append(pathOf(newest), new TextEncoder().encode(JSON.stringify(value)));
+    try {
+      await disk.append(pathOf(newest), new TextEncoder().encode(format.write(value)));
+    } catch (error) {
+      // If this fails too, the next save tries again.
+      await Promise.allSettled([disk.remove(pathOf(newest))]);
+      throw error;
+    }
     lastGood = newest;
   }
 
-  return { found, save };
+  return { found, fellBack: lastGood < newest, save };
 }
 
 /** The numbers that name a folder's files, from low to high. */

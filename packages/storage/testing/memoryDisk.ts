@@ -31,6 +31,11 @@ export class MemoryDisk implements Disk {
     if (fitting.length < bytes.length) throw new Error("ENOSPC: no space left on device");
   }
 
+  async openToAppend(path: string) {
+    await this.append(path, new Uint8Array());
+    return { append: (bytes: Uint8Array) => this.append(path, bytes), close: async () => {} };
+  }
+
   async list(folder: string) {
     const inside = [...this.files.keys()].filter((path) => path.startsWith(`${folder}/`));
     return [...new Set(inside.map((path) => path.slice(folder.length + 1).split("/")[0]!))];

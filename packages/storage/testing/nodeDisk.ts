@@ -21,6 +21,14 @@ export function nodeDisk(root: string): Disk {
       fs.mkdirSync(dirname(at(path)), { recursive: true });
       fs.appendFileSync(at(path), bytes);
     },
+    async openToAppend(path) {
+      fs.mkdirSync(dirname(at(path)), { recursive: true });
+      const file = fs.openSync(at(path), "a");
+      return {
+        append: async (bytes) => fs.appendFileSync(file, bytes),
+        close: async () => fs.closeSync(file),
+      };
+    },
     list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     async sha256(path) {

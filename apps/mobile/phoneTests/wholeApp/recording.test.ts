@@ -6,11 +6,10 @@ import {
   mic,
   micStart,
   ownModule,
-  signal,
   storage,
   system,
 } from "../fakes";
-import { launch, pass, quit, until } from "./support/app";
+import { launch, pass, quit } from "./support/app";
 import {
   beginLetter,
   dictate,
@@ -21,6 +20,7 @@ import {
   onlyArrivalAt,
   send,
   speechIn,
+  takeMadeBy,
   turnOn,
 } from "./support/author";
 import { answer, button, goBack, hold, openTab, see, shownTab, tap } from "./support/controls";
@@ -36,7 +36,15 @@ test("a letter with an insert, an overwrite and a cut plays and reaches the offi
   const inserted = await dictate(2);
   await tap("Forward 5 seconds", "Overwrite");
   const overwritten = await dictate(1);
-  await tap("Jump to end", "Rewind 5 seconds", "Mark end", "Rewind 5 seconds", "Mark start", "Cut");
+  await tap(
+    "Jump to end",
+    "Rewind 5 seconds",
+    "More",
+    "Mark end",
+    "Rewind 5 seconds",
+    "Mark start",
+    "Cut",
+  );
 
   const corrected = [
     original.subarray(0, 5 * RATE),
@@ -70,7 +78,7 @@ test.each([
   const before = await dictate(2, async () => {
     expect(system.staysAwake()).toBe(true);
     begin();
-    await pass(3000);
+    await pass(isIos ? 3000 : 31_000);
   });
   end();
   await pass(2000);
@@ -113,11 +121,11 @@ test("push-to-talk keeps all up to the release, and nothing if that comes before
   await link(office);
   await turnOn("Push-to-talk");
   await newLetter();
-  await hold("Hold to talk", 2450);
-  await until(() => expect(mic.isOn()).toBe(false));
-  const said = signal(0, mic.position);
+  const said = await takeMadeBy(() => hold("Hold to talk", 2450).then(() => mic.position));
   expect(said.length).toBeGreaterThanOrEqual(2.4 * RATE);
 
+  await pass(31_000);
+  expect(mic.isOn()).toBe(false);
   micStart.shut();
   await hold("Hold to talk", 50);
   await pass(200);
@@ -130,7 +138,7 @@ test("push-to-talk keeps all up to the release, and nothing if that comes before
 test("a deleted recording comes back with Undo after a restart", async () => {
   await beginLetter(office);
   const said = await dictate(2);
-  await tap("Delete recording");
+  await tap("More", "Delete recording");
   await answer("Delete");
   await see("Tap Record and speak.");
   await goBack();

@@ -30,3 +30,7 @@ export function useUndeliveredCount(list: ListName): number {
       ).length,
   );
 }
+
+export function useAreAllLoaded(): boolean {
+  return useValue(useAccount().dictations.complete$);
+}

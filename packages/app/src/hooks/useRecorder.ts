@@ -1,33 +1,44 @@
 import type { Recorder, RecorderView } from "@dictation/audio";
 import { messageOf } from "@dictation/protocol";
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
-import { microphoneAllowed } from "../services/audio/microphone";
-import { foreground$ } from "../state/session/deviceState";
-import { reportProblem } from "../state/session/problems";
+import { useFocusEffect } from "expo-router";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { showRecorder } from "../state/recorder/showRecorder";
 import { useAccount } from "./useAccount";
 
 export const RecorderContext = createContext<Recorder | null>(null);
 
-/** Keeps a draft's recorder open while the component is mounted. Null until it has opened. */
-export function useOpenRecorder(id: string): Recorder | null {
+interface Opening {
+  recorder?: Recorder;
+  failure?: string;
+}
+
+/** Keeps a draft's recorder open while the component is mounted. */
+export function useOpenRecorder(id: string): Opening {
   const { recordings } = useAccount();
-  const [recorder, setRecorder] = useState<Recorder | null>(null);
+  const [opening, setOpening] = useState<Opening>({});
   useEffect(() => {
     let close = (): void => {};
     const unmounted = new Promise<void>((resolve) => (close = resolve));
     recordings
-      .withRecorder(id, (opened) => {
-        setRecorder(opened);
+      .withRecorder(id, (recorder) => {
+        setOpening({ recorder });
         return unmounted;
       })
-      .catch((error: unknown) =>
-        reportProblem(
-          `The recording could not be opened. Check that there is free storage. ${messageOf(error)}`,
-        ),
-      );
+      .catch((error: unknown) => setOpening({ failure: messageOf(error) }));
     return close;
   }, [recordings, id]);
-  return recorder;
+
+  // A screen stays mounted under the next one, where the microphone must not run on.
+  const { recorder } = opening;
+  useFocusEffect(useCallback(() => recorder && showRecorder(recorder), [recorder]));
+  return opening;
 }
 
 export function useRecorder(): Recorder {
@@ -42,16 +53,6 @@ export function useRecorderView<T>(select: (view: RecorderView) => T): T {
   return useSyncExternalStore(recorder.subscribe, () => select(recorder.view));
 }
 
-/** Asks on arrival, so that no question stands between a press of Record and the first word. */
-export function useMicrophoneDenied(): boolean {
-  const [denied, setDenied] = useState(false);
-  useEffect(() => {
-    microphoneAllowed(true).then((allowed) => setDenied(!allowed), reportProblem);
-    // The user may come back from the system's settings.
-    return foreground$.onChange(({ value }) => {
-      if (value)
-        microphoneAllowed(false).then((allowed) => allowed && setDenied(false), reportProblem);
-    });
-  }, []);
-  return denied;
+export function useIsEmpty(): boolean {
+  return useRecorderView(({ envelope }) => envelope.length === 0);
 }

@@ -1,26 +1,31 @@
-import { Stack, router } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, type ReactNode } from "react";
 import { DraftRow } from "../components/lists/DraftRow";
-import { HeaderAction } from "../components/shell/Header";
+import { TabFooter } from "../components/shell/TabFooter";
+import { useLinked } from "../hooks/useAccount";
 import { useListIds } from "../hooks/useDictations";
+import { reportProblem } from "../state/session/problems";
+import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
 import { Empty } from "../ui/Layout";
 
-const HEADER = {
-  headerRight: (): ReactNode => (
-    <HeaderAction label="New dictation" icon="plus" onPress={() => router.navigate("/templates")} />
-  ),
-};
-
 export default function Drafts(): ReactNode {
+  const { account, pairing } = useLinked();
+  useFocusEffect(
+    useCallback(() => {
+      account.drafts.discardBlank(pairing.templates).catch(reportProblem);
+    }, [account, pairing]),
+  );
   return (
     <>
-      <Stack.Screen options={HEADER} />
       <CardList
         ids={useListIds("drafts")}
         Row={DraftRow}
         empty={<Empty title="No drafts. Tap + to dictate." />}
       />
+      <TabFooter>
+        <Button label="New dictation" icon="plus" onPress={() => router.navigate("/templates")} />
+      </TabFooter>
     </>
   );
 }

@@ -1,11 +1,9 @@
 import { supportsSelfCorrection } from "@dictation/protocol";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
-import { StyleSheet } from "react-native-unistyles";
 import { SentList } from "../components/lists/SentList";
 import { MemoRecorder } from "../components/recorder/MemoRecorder";
+import { TabFooter } from "../components/shell/TabFooter";
 import { useLinked } from "../hooks/useAccount";
 import { Button } from "../ui/Button";
 import { Card, Empty } from "../ui/Layout";
@@ -26,24 +24,19 @@ export default function Memos(): ReactNode {
           />
         }
       />
-      {/* Only on iOS does a tab reach under the bar. */}
-      <SafeAreaView edges={Platform.OS === "ios" ? ["bottom"] : []}>
-        <View style={styles.recorder}>
-          {supportsSelfCorrection(serverVersion) ? (
-            isFocused && <MemoRecorder />
-          ) : (
-            <Card edge="caution">
-              <Txt kind="title">Needs a newer office server</Txt>
-              <Txt kind="detail" color="muted">
-                Your office runs version {serverVersion}. Ask it about an update.
-              </Txt>
-              <Button label="Record" icon="microphone" disabled />
-            </Card>
-          )}
-        </View>
-      </SafeAreaView>
+      <TabFooter>
+        {supportsSelfCorrection(serverVersion) ? (
+          isFocused && <MemoRecorder />
+        ) : (
+          <Card edge="caution">
+            <Txt kind="title">Needs a newer office server</Txt>
+            <Txt kind="detail" color="muted">
+              Your office runs version {serverVersion}. Ask it about an update.
+            </Txt>
+            <Button label="Record" icon="microphone" disabled />
+          </Card>
+        )}
+      </TabFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({ recorder: { padding: theme.space.sm } }));

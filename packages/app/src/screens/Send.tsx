@@ -8,6 +8,7 @@ import { useLinked } from "../hooks/useAccount";
 import { useSendProgress } from "../hooks/useDelivery";
 import { useRouteDictation } from "../hooks/useDictations";
 import { useNow } from "../hooks/useNow";
+import { useRecordingWarnings } from "../hooks/useRecordingWarnings";
 import { useTask } from "../hooks/useTask";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
@@ -27,7 +28,10 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
   const { account, pairing } = useLinked();
   const { recipients } = pairing.profile;
   const { title, problems } = checkSend(draft, recipients, useNow());
+  const warnings = useRecordingWarnings(draft.id);
   const [busy, run] = useTask();
+  // A take that was running is still being saved, so the length is not known yet.
+  if (!warnings) return null;
   return (
     <Page
       footer={
@@ -42,6 +46,8 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
       {problems.map(({ message }, index) => (
         <Note key={index} tone="error" text={message} />
       ))}
+      {draft.durationMs > 0 &&
+        warnings.map((text) => <Note key={text} tone="caution" text={text} />)}
       {problems.some(({ field }) => field !== "durationMs") && (
         <Button
           look="soft"

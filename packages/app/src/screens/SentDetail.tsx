@@ -1,5 +1,4 @@
 import { canReturnToDrafts, type Dictation } from "@dictation/delivery";
-import { useValue } from "@legendapp/state/react";
 import { Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { DeliveryStatus } from "../components/sent/DeliveryStatus";
@@ -8,7 +7,7 @@ import { SentAudio } from "../components/sent/SentAudio";
 import { Summary } from "../components/sent/Summary";
 import { LeaveTo } from "../components/shell/LeaveTo";
 import { useAccount } from "../hooks/useAccount";
-import { useRouteDictation } from "../hooks/useDictations";
+import { useAreAllLoaded, useRouteDictation } from "../hooks/useDictations";
 import { useTask } from "../hooks/useTask";
 import { STATES } from "../state/sending/statusWording";
 import { Button } from "../ui/Button";
@@ -21,7 +20,7 @@ import { Page } from "../ui/Page";
 /** A dictation or memo after Send. Nothing that went to the office can be changed here. */
 export default function SentDetail(): ReactNode {
   const dictation = useRouteDictation();
-  const isLoaded = useValue(useAccount().dictations.complete$);
+  const isLoaded = useAreAllLoaded();
   // Remembered, so that the way back is still known once the dictation is removed.
   const [isMemo, setIsMemo] = useState(false);
   if (dictation?.kind === "memo" && !isMemo) setIsMemo(true);

@@ -1,8 +1,8 @@
 import { serverAddressSchema } from "@dictation/protocol";
-import { useValue } from "@legendapp/state/react";
 import { useState, type ReactNode } from "react";
 import { Scanner } from "../components/shell/Scanner";
 import { Welcome } from "../components/shell/Welcome";
+import { useLinkProblem } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
 import { platformInfo } from "../services/device/platformInfo";
 import { chooseOffice, link, linkProblem$ } from "../state/session/link";
@@ -18,7 +18,7 @@ export default function ServerLink(): ReactNode {
   );
   const [scanning, setScanning] = useState(false);
   const [scanned, setScanned] = useState<string | null>(null);
-  const problem = useValue(linkProblem$);
+  const problem = useLinkProblem();
   const [busy, run] = useTask();
 
   function addressIn(text: string): string | undefined {

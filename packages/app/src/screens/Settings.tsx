@@ -1,9 +1,9 @@
-import { useValue } from "@legendapp/state/react";
 import Constants from "expo-constants";
 import { useState, type ReactNode } from "react";
-import { MODES } from "../components/recorder/wording";
 import { useLinked } from "../hooks/useAccount";
+import { useSettings } from "../hooks/useSettings";
 import { useTask } from "../hooks/useTask";
+import { MODES } from "../state/recorder/statusWording";
 import { refreshPairing, signOut, unlink } from "../state/session/link";
 import { reportProblem } from "../state/session/problems";
 import type { Settings as Values } from "../state/session/settings";
@@ -25,7 +25,7 @@ export default function Settings(): ReactNode {
     serverUrl,
     pairing: { profile },
   } = useLinked();
-  const values = useValue(account.settings.get);
+  const values = useSettings();
   const [syncedAt, setSyncedAt] = useState<string>();
   const [syncing, runSync] = useTask();
   const [, runLeave] = useTask();

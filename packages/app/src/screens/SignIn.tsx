@@ -1,15 +1,15 @@
-import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";
 import { Welcome } from "../components/shell/Welcome";
+import { useLink, useLinkProblem } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
-import { changeAddress, link, linkProblem$, signIn } from "../state/session/link";
+import { changeAddress, signIn } from "../state/session/link";
 import { Button } from "../ui/Button";
 import { officeName } from "../ui/format";
 import { Note } from "../ui/Note";
 
 export default function SignIn(): ReactNode {
-  const office = useValue(() => link.get().office);
-  const problem = useValue(linkProblem$);
+  const { office } = useLink();
+  const problem = useLinkProblem();
   const [busy, run] = useTask();
   if (!office) return null;
   return (

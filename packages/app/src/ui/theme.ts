@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { darkColors, lightColors } from "./palette";
 
 const scale = {
-  space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  space: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { control: 12, card: 16, group: 24, pill: 999 },
   size: { touch: 44, button: 48, thumbnail: 56, page: 640 },
   opacity: { pressed: 0.6, disabled: 0.4 },
@@ -20,6 +20,11 @@ const scale = {
 } as const;
 
 const themes = { light: { ...scale, colors: lightColors }, dark: { ...scale, colors: darkColors } };
+
+/** Whether there is room for larger keys. */
+export function isTall(screen: { height: number }): boolean {
+  return screen.height >= 700;
+}
 
 export type Theme = typeof themes.light;
 

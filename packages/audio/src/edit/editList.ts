@@ -21,8 +21,12 @@ export type Splice = z.infer<typeof spliceSchema>;
 export const modeSchema = z.enum(["insert", "overwrite"]);
 export type Mode = z.infer<typeof modeSchema>;
 
-/** Where a take goes. */
-export const placementSchema = z.object({ mode: modeSchema, at: countSchema });
+/** Where a take goes. An insert can take the place of a range, whatever its own length. */
+export const placementSchema = z.object({
+  mode: modeSchema,
+  at: countSchema,
+  replaces: countSchema.optional(),
+});
 export type Placement = z.infer<typeof placementSchema>;
 
 /** `to` is the first sample after the range. */
@@ -40,8 +44,16 @@ export function removal({ from, to }: Range): Splice {
 }
 
 /** An overwrite may reach past the end, which makes the recording longer. */
-export function takeSplice({ mode, at }: Placement, take: number, length: number): Splice {
-  return { at, length: mode === "insert" ? 0 : length, segments: [{ take, start: 0, length }] };
+export function takeSplice(
+  { mode, at, replaces = 0 }: Placement,
+  take: number,
+  length: number,
+): Splice {
+  return {
+    at,
+    length: mode === "insert" ? replaces : length,
+    segments: [{ take, start: 0, length }],
+  };
 }
 
 /** Also returns the splice that takes this one back. */

@@ -21,8 +21,15 @@ export function tidyMarks(marks: Marks, length: number): Marks {
     : { start, end };
 }
 
-/** What Cut would remove. A start mark alone reaches to the end. */
+/** A mark beyond the far end of a range begins a new range. A lone start may be closed backwards. */
+export function withMark({ start, end }: Marks, edge: keyof Marks, at: number): Marks {
+  if (edge === "start") return { start: at, end: end !== null && at < end ? end : null };
+  if (start === null || start < at) return { start, end: at };
+  return end === null ? { start: at, end: start } : { start: null, end: at };
+}
+
+/** A start mark alone reaches to the end, and an end mark alone from the start. */
 export function markedRange({ start, end }: Marks, length: number): Range | null {
-  const to = end ?? length;
-  return start !== null && start < to ? { from: start, to } : null;
+  const range = { from: start ?? 0, to: end ?? length };
+  return (start ?? end) !== null && range.from < range.to ? range : null;
 }

@@ -1,7 +1,7 @@
 import type { Speaker, SpeakerQueue } from "../devices";
-import { applySplice, lengthOf, removal, type EditList, type Range } from "../edit/editList";
-import type { RecordingPlace } from "../takes/takeFiles";
-import { render } from "./render";
+import { applySplice, removal, type Range } from "../edit/editList";
+import type { Recording } from "../takes/recording";
+import { render, type EditedAudio } from "./render";
 
 /** The first window is short, so sound starts at once. Later ones double, so there are few seams. */
 const FIRST_WINDOW_SECONDS = 2;
@@ -13,9 +13,12 @@ export interface Passage extends Range {
   skip?: Range;
 }
 
-/** Plays a passage by rendering windows just ahead of the speaker. */
+/** Plays a passage by rendering windows just ahead of the speaker. No call waits for a device. */
 export class Playback {
-  private readonly list: EditList;
+  /** Whether the system stopped the sound before the passage's end. */
+  wasInterrupted = false;
+
+  private readonly audio: EditedAudio;
   private readonly skip: Range;
   private readonly end: number;
   private queue: SpeakerQueue | null = null;
@@ -23,18 +26,21 @@ export class Playback {
   private queuedTo: number;
   private windowSeconds = FIRST_WINDOW_SECONDS;
   private isFeeding = false;
-  private interrupted = false;
+  private isStopped = false;
   private failure: { error: unknown } | null = null;
 
   constructor(
     private readonly speaker: Speaker,
-    private readonly place: RecordingPlace,
-    list: EditList,
+    recording: Recording,
     { from, to, skip = { from: to, to } }: Passage,
+    private readonly speed: number,
   ) {
+    const { list } = recording.history;
     this.skip = skip;
-    this.list = skip.to > skip.from ? applySplice(list, removal(skip)).list : list;
-    this.end = Math.min(to - (skip.to - skip.from), lengthOf(this.list));
+    this.audio = recording.audio(
+      skip.to > skip.from ? applySplice(list, removal(skip)).list : list,
+    );
+    this.end = Math.min(to - (skip.to - skip.from), this.audio.envelope.length);
     this.queueStart = this.queuedTo = Math.max(0, from);
   }
 
@@ -45,30 +51,20 @@ export class Playback {
   }
 
   /** Keeps the speaker fed. False once there is nothing more to hear. */
-  async advance(): Promise<boolean> {
+  advance(): boolean {
     if (this.failure) throw this.failure.error;
-    if (this.interrupted || (!this.queue && this.queuedTo >= this.end)) return false;
-    const { sampleRate } = this.place;
-    const wanted = Math.min(this.end, this.heard + QUEUED_AHEAD_SECONDS * sampleRate);
-    if (this.isFeeding || this.queuedTo >= wanted) return true;
-
-    this.queue ??= await this.speaker.open(sampleRate, {
-      // Before the end this is an underrun, and the next call goes on with a new queue.
-      onDrained: () => this.closeQueueAt(this.queuedTo),
-      onInterrupted: () => {
-        this.interrupted = true;
-        this.stop();
-      },
-    });
-    // Not awaited, so that no tap has to wait for a window that is still being rendered.
+    if (this.isStopped || (!this.queue && this.queuedTo >= this.end)) return false;
+    const ahead = QUEUED_AHEAD_SECONDS * this.speed * this.audio.place.sampleRate;
+    if (this.isFeeding || this.queuedTo >= Math.min(this.end, this.heard + ahead)) return true;
     this.isFeeding = true;
-    void this.feed(this.queue)
+    void this.feed()
       .catch((error: unknown) => (this.failure = { error }))
       .finally(() => (this.isFeeding = false));
     return true;
   }
 
   stop(): void {
+    this.isStopped = true;
     this.closeQueueAt(this.heard);
   }
 
@@ -76,14 +72,31 @@ export class Playback {
     return Math.min(this.queuedTo, this.queueStart + Math.round(this.queue?.played() ?? 0));
   }
 
-  private async feed(queue: SpeakerQueue): Promise<void> {
+  private async feed(): Promise<void> {
+    const { sampleRate } = this.audio.place;
     const window = new Int16Array(
-      Math.min(this.windowSeconds * this.place.sampleRate, this.end - this.queuedTo),
+      Math.min(this.windowSeconds * sampleRate, this.end - this.queuedTo),
     );
-    await render(this.place, this.list, this.queuedTo, window);
+    const [queue] = await Promise.all([
+      this.openQueue(),
+      render(this.audio, this.queuedTo, window),
+    ]);
     if (this.queue === queue) await queue.add(window);
     if (this.queue === queue) this.queuedTo += window.length;
     this.windowSeconds = Math.min(LONGEST_WINDOW_SECONDS, this.windowSeconds * 2);
+  }
+
+  private async openQueue(): Promise<SpeakerQueue> {
+    const queue = (this.queue ??= await this.speaker.open(this.audio.place.sampleRate, this.speed, {
+      // Before the end this is an underrun, and the next window goes on with a new queue.
+      onDrained: () => this.closeQueueAt(this.queuedTo),
+      onInterrupted: () => {
+        this.wasInterrupted = true;
+        this.stop();
+      },
+    }));
+    if (this.isStopped) this.stop();
+    return queue;
   }
 
   private closeQueueAt(position: number): void {

@@ -2,15 +2,13 @@
 
 import { markedRange, within } from "../edit/marks";
 import type { Passage } from "../playback/playback";
-import { pauseFrom } from "../waveform/pauses";
+import { REACH_SECONDS, boundFrom } from "./phrases";
 import type { Command, RecorderView } from "./recorderTypes";
 
-const SKIP_SECONDS = 5;
+export const SKIP_SECONDS = 5;
 /** Playback runs on between two taps. Without this, the second would find the same pause again. */
 const RETAP_SECONDS = 0.8;
 const JOIN_CONTEXT_SECONDS = 2;
-const FIRST_WIND_SPEED = 8;
-const TOP_WIND_SPEED = 320;
 
 export type CursorCommand = Extract<
   Command,
@@ -18,7 +16,7 @@ export type CursorCommand = Extract<
 >;
 
 export function destinationOf(move: CursorCommand, view: RecorderView, sampleRate: number): number {
-  const { cursor, envelope } = view;
+  const { cursor, envelope, listening, speed } = view;
   switch (move.type) {
     case "seek":
       return within(move.to, envelope.length);
@@ -29,19 +27,13 @@ export function destinationOf(move: CursorCommand, view: RecorderView, sampleRat
     case "jump":
       return move.direction < 0 ? 0 : envelope.length;
     case "stepPause": {
-      const allowance = view.listening && move.direction < 0 ? RETAP_SECONDS * sampleRate : 0;
-      return pauseFrom(envelope, cursor - allowance, move.direction);
+      const allowance = listening && move.direction < 0 ? RETAP_SECONDS * speed * sampleRate : 0;
+      return (
+        boundFrom(envelope, cursor - allowance, move.direction) ??
+        within(cursor + move.direction * REACH_SECONDS * sampleRate, envelope.length)
+      );
     }
   }
-}
-
-/** The seconds of audio that pass while a wind button is held. The speed doubles each second. */
-export function woundSeconds(heldSeconds: number): number {
-  const speedingUp = Math.min(heldSeconds, Math.log2(TOP_WIND_SPEED / FIRST_WIND_SPEED));
-  return (
-    (FIRST_WIND_SPEED * (2 ** speedingUp - 1)) / Math.LN2 +
-    TOP_WIND_SPEED * (heldSeconds - speedingUp)
-  );
 }
 
 export function passageFor(
@@ -52,7 +44,9 @@ export function passageFor(
   const { cursor, envelope, marks } = view;
   const { length } = envelope;
   if (button === "play") {
-    return { from: cursor < length ? cursor : pauseFrom(envelope, length, -1), to: length };
+    const lastPhrase = (): number =>
+      destinationOf({ type: "stepPause", direction: -1 }, view, sampleRate);
+    return { from: cursor < length ? cursor : lastPhrase(), to: length };
   }
   const range = markedRange(marks, length);
   if (!range || button === "hearRange") return range;

@@ -1,29 +1,52 @@
-import { removal } from "../edit/editList";
-import { edit, redo, undo, type Change } from "../edit/history";
-import { markedRange, tidyMarks } from "../edit/marks";
+import type { Range } from "../edit/editList";
+import { tidyMarks, withMark } from "../edit/marks";
 import type { Passage } from "../playback/playback";
-import type { Recording } from "../takes/recording";
+import { Recording } from "../takes/recording";
+import type { RecordingPlace } from "../takes/takeFiles";
 import { destinationOf, passageFor } from "./cursorTargets";
-import { startPlayback, startTake, startWind } from "./operations";
+import { removeRange, stepHistory } from "./edits";
+import { startLeadIn } from "./leadInOperation";
+import { nextTakeReplaces, phraseAt, selectionOf } from "./phrases";
+import { startPlayback } from "./playbackOperation";
 import { RecorderContext, type Operation } from "./recorderContext";
 import type { Command, Notice, RecorderOptions, RecorderView } from "./recorderTypes";
+import { startTake } from "./takeOperation";
 import { TRANSITIONS } from "./transitions";
+import { watchedDisk } from "./watchedDisk";
+import { startWind } from "./windOperation";
 
 const TICK_MS = 33;
+const DISK_PATIENCE_MS = 1800;
+/** No word is at stake yet, and at launch the disk has much else to do. */
+const OPENING_PATIENCE_MS = 10_000;
+/** After a cut the next phrase is selected, and a bouncing thumb must not take that too. */
+const BOUNCE_MS = 300;
 
 /**
  * The dictaphone, as one state machine. Commands run one at a time in the order of the taps, and
- * `TRANSITIONS` says what each does to the take, playback or wind that is going on.
+ * `TRANSITIONS` says what each does to the operation that is going on.
  */
 export class Recorder {
   private readonly context: RecorderContext;
   private operation: Operation | null = null;
-  private readonly waiting: Command[] = [];
+  private readonly waiting: { command: Command; at: number }[] = [];
+  private lastTap: { command: Command; at: number } | null = null;
   private working: Promise<void> | null = null;
   private isTickDue = false;
 
-  constructor(recording: Recording, options: RecorderOptions) {
+  private constructor(
+    readonly recording: Recording,
+    options: RecorderOptions,
+  ) {
     this.context = new RecorderContext(recording, options);
+  }
+
+  static async open(place: RecordingPlace, options: RecorderOptions): Promise<Recorder> {
+    let patienceMs = OPENING_PATIENCE_MS;
+    const disk = watchedDisk(place.disk, () => patienceMs);
+    const recording = await Recording.open({ ...place, disk });
+    patienceMs = DISK_PATIENCE_MS;
+    return new Recorder(recording, options);
   }
 
   get view(): RecorderView {
@@ -31,7 +54,7 @@ export class Recorder {
   }
 
   get sampleRate(): number {
-    return this.context.recording.place.sampleRate;
+    return this.recording.place.sampleRate;
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -41,21 +64,22 @@ export class Recorder {
 
   /** Resolves once no command is waiting. It never rejects: a failure becomes the view's notice. */
   send(command: Command): Promise<void> {
-    const last = this.waiting[this.waiting.length - 1];
-    // A press that is over before its turn has come never needs the microphone.
-    if (command.type === "pause" && last?.type === "record") this.waiting.pop();
-    this.waiting.push(command);
+    this.waiting.push({ command, at: performance.now() });
     return (this.working ??= Promise.resolve().then(() => this.work()));
   }
 
   private async work(): Promise<void> {
-    for (let command = this.waiting.shift(); command; command = this.waiting.shift()) {
-      if (this.view.phase === "closed") continue;
-      await this.step(command).catch(() => this.fail());
+    for (let next = this.waiting.shift(); next; next = this.waiting.shift()) {
+      const { command, at } = next;
+      if (this.isPointless(command, at)) continue;
+      if (command.type !== "tick") this.lastTap = next;
+      this.context.now = at;
+      await this.step(command).catch((error: unknown) => this.fail(error));
       if (command.type === "close") this.context.show({ phase: "closed" });
     }
     this.working = null;
-    if (!this.operation || this.isTickDue) return;
+    if (!this.operation) return this.context.line.setSpeakerBusy(false);
+    if (this.isTickDue) return;
     this.isTickDue = true;
     setTimeout(() => {
       this.isTickDue = false;
@@ -63,73 +87,137 @@ export class Recorder {
     }, TICK_MS);
   }
 
+  private isPointless(command: Command, at: number): boolean {
+    const { view, lastTap } = this;
+    if (view.phase === "closed") return true;
+    if (command.type === "mode") return command.mode === view.mode;
+    return command.type === "cut" && lastTap?.command.type === "cut" && at - lastTap.at < BOUNCE_MS;
+  }
+
   private async step(command: Command): Promise<void> {
     const rule = this.operation ? TRANSITIONS[command.type][this.operation.kind] : "keep";
     if (rule === "drop") return;
-    if (rule === "end")
+    if (rule !== "keep") {
+      const { history } = this.recording;
       await this.endOperation(command.type === "background" ? "background" : undefined);
+      if (rule === "actOn" && this.recording.history === history) return;
+    }
     if (command.type !== "tick") this.operation?.syncCursor?.();
     await this.run(command);
   }
 
   private async run(command: Command): Promise<void> {
-    const { context, sampleRate } = this;
-    const {
-      cursor,
-      marks,
-      listening,
-      envelope: { length },
-    } = this.view;
-    const { history } = context.recording;
+    const { context, sampleRate, view } = this;
+    const { cursor, marks, listening, envelope } = view;
+    const isPlaying = this.operation?.kind === "playback";
     switch (command.type) {
       case "tick":
         return this.tick();
       case "record":
-        return this.unlessRecovering(async () => this.begin(await startTake(context)));
+        return this.record();
+      case "sayAgain":
+        return this.sayAgain(command.waitsForKey);
       case "play":
       case "hearRange":
       case "hearJoin":
-        return this.play(passageFor(command.type, this.view, sampleRate));
+        return this.play(passageFor(command.type, view, sampleRate));
       case "skip":
       case "jump":
       case "stepPause":
       case "shift":
       case "seek": {
-        const to = destinationOf(command, this.view, sampleRate);
-        return this.operation?.kind === "playback"
-          ? this.play({ from: to, to: length })
-          : context.show({ cursor: to });
+        const to = destinationOf(command, view, sampleRate);
+        return isPlaying ? this.playFrom(to) : context.moveTo(to);
       }
       case "hold":
         await this.endOperation();
         return this.begin(startWind(context, command.direction, listening));
       case "release":
-        return listening ? this.play({ from: cursor, to: length }) : this.endOperation();
+        await this.endOperation();
+        return listening ? this.playFrom(this.view.cursor) : undefined;
+      case "speed":
+        context.show({ speed: command.speed });
+        return isPlaying ? this.playFrom(cursor) : undefined;
       case "mode":
         return context.show({ mode: command.mode });
       case "mark":
-        return context.show({ marks: tidyMarks({ ...marks, [command.edge]: cursor }, length) });
+        return context.show({ marks: withMark(marks, command.edge, cursor), notice: null });
       case "setMarks":
-        return context.show({ marks: tidyMarks(command.marks, length) });
+        return context.show({ marks: tidyMarks(command.marks, envelope.length) });
       case "cut":
-      case "deleteAll": {
-        const range = markedRange(command.type === "cut" ? marks : { start: 0, end: null }, length);
-        return this.change(range && edit(history, removal(range), cursor));
-      }
+        return this.cut();
+      case "deleteAll":
+        return removeRange(context, { from: 0, to: envelope.length }, "delete");
       case "undo":
-        return this.change(undo(history));
       case "redo":
-        return this.change(redo(history));
+        return stepHistory(context, command.type);
+      case "arrive":
+        if (command.isMicrophoneAllowed && envelope.length === 0 && !this.operation)
+          context.line.getReady();
+        return context.show({ isMicrophoneDenied: !command.isMicrophoneAllowed });
       case "dismissNotice":
         return context.show({ notice: null });
+      case "background":
+      case "leave":
+        return context.line.close();
       case "close":
-        return context.recording.tidy();
+        context.line.close();
+        return this.recording.tidy();
       // These do nothing but end an operation.
       case "pause":
       case "stop":
-      case "background":
-      case "leave":
     }
+  }
+
+  private async record(): Promise<void> {
+    const replaced = nextTakeReplaces(this.view) ? selectionOf(this.view) : null;
+    await this.endOperation();
+    await this.begin(await startTake(this.context, replaced));
+  }
+
+  private async sayAgain(waitsForKey: boolean): Promise<void> {
+    let selection = this.selectionOrAsk();
+    if (!selection) return;
+    if (this.operation) {
+      const { envelope, marks, phrase } = this.view;
+      const earlier = phraseAt(envelope, Math.max(0, selection.from - 1));
+      if (!earlier || selection.from === 0) return;
+      const isMarked = selection !== phrase;
+      selection = { from: earlier.from, to: selection.to };
+      await this.endOperation();
+      this.context.show(
+        isMarked ? { marks: { ...marks, start: earlier.from } } : { phrase: selection },
+      );
+    }
+    await this.begin(startLeadIn(this.context, selection, waitsForKey));
+  }
+
+  private async cut(): Promise<void> {
+    const { listening } = this.view;
+    if (!this.selectionOrAsk()) return;
+    const { phrase } = this.view;
+    await this.endOperation();
+    // What was tinted at the tap goes, even if playback has crossed into the next phrase since.
+    this.context.show({ phrase });
+    await removeRange(this.context, selectionOf(this.view)!, "cut");
+    if (listening) await this.playFrom(this.view.cursor);
+  }
+
+  private selectionOrAsk(): Range | null {
+    const selection = selectionOf(this.view);
+    const { marks, envelope } = this.view;
+    if (!selection && envelope.length > 0)
+      this.context.warn((marks.start ?? marks.end) === null ? "needsMarks" : "emptyRange");
+    return selection;
+  }
+
+  private playFrom(from: number): Promise<void> {
+    return this.play({ from, to: this.view.envelope.length });
+  }
+
+  private async play(passage: Passage | null): Promise<void> {
+    await this.endOperation();
+    if (passage) await this.begin(startPlayback(this.context, passage));
   }
 
   private async begin(operation: Operation | null): Promise<void> {
@@ -138,7 +226,8 @@ export class Recorder {
   }
 
   private async tick(): Promise<void> {
-    if (this.operation && !(await this.operation.tick())) await this.endOperation();
+    const next = await this.operation?.tick();
+    if (next) await this.step(next);
   }
 
   private async endOperation(reason?: Notice): Promise<void> {
@@ -147,38 +236,24 @@ export class Recorder {
     try {
       await operation?.end(reason);
     } finally {
-      this.context.show({ phase: "idle", listening: false });
+      if (this.view.phase !== "idle") this.context.show({ phase: "idle", listening: false });
     }
   }
 
-  private async play(passage: Passage | null): Promise<void> {
-    await this.endOperation();
-    if (passage) await this.begin(startPlayback(this.context, passage));
-  }
-
-  private change(change: Change | null): Promise<void> {
-    return this.unlessRecovering(async () => {
-      if (!change) return;
-      await this.context.recording.change(change.history);
-      this.context.show({ notice: null });
-      this.context.showEdit(change.cursor);
-    });
-  }
-
-  /** A take that could not be read when it ended comes first: an edit would move its place. */
-  private async unlessRecovering(action: () => Promise<void>): Promise<void> {
-    const { recording } = this.context;
-    if (!recording.hasPendingTake) return action();
-    await recording.recover();
-    if (recording.recoveredTo === null) return action();
-    this.context.showEdit(recording.recoveredTo);
-    this.context.warn("recovered");
-  }
-
-  private async fail(): Promise<void> {
-    const notice = this.operation?.kind === "playback" ? "playbackFailed" : "saveFailed";
+  private async fail(error: unknown): Promise<void> {
+    const { context, operation } = this;
+    context.line.close();
+    const notice = await context.noticeFor(error, FAILURES[operation?.kind ?? "none"]);
     // Ending may fail for the same cause, and the one notice covers both.
     await Promise.allSettled([this.endOperation(notice)]);
-    await this.context.warnOfFailure(notice);
+    if (operation?.kind !== "take") context.warn(notice);
   }
 }
+
+const FAILURES = {
+  take: "writeFailed",
+  playback: "playbackFailed",
+  leadIn: "playbackFailed",
+  wind: "playbackFailed",
+  none: "saveFailed",
+} as const;

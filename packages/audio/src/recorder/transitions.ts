@@ -1,20 +1,29 @@
 /** The recorder's state table: what each command does to the operation that it meets. */
 
+import type { Operation } from "./recorderContext";
 import type { Command } from "./recorderTypes";
 
-/** `end`: finish the operation, then run the command. `keep`: run it alongside. `drop`: ignore it. */
-type Rule = "end" | "keep" | "drop";
-type Rules = Record<"take" | "playback" | "wind", Rule>;
+/**
+ * `end`: finish the operation, then run the command. `keep`: run it alongside. `drop`: ignore it.
+ * `actOn`: like `end`, but the command is meant for what the operation recorded, so with nothing
+ * recorded it does not run.
+ */
+type Rule = "end" | "keep" | "drop" | "actOn";
+type Rules = Record<Operation["kind"], Rule>;
 
-const TAKES_OVER: Rules = { take: "end", playback: "end", wind: "end" };
-const ALONGSIDE: Rules = { take: "keep", playback: "keep", wind: "keep" };
-const ENDS_A_TAKE: Rules = { take: "end", playback: "keep", wind: "keep" };
+const TAKES_OVER: Rules = { take: "end", playback: "end", wind: "end", leadIn: "end" };
+const ALONGSIDE: Rules = { take: "keep", playback: "keep", wind: "keep", leadIn: "keep" };
+const IGNORED: Rules = { take: "drop", playback: "drop", wind: "drop", leadIn: "drop" };
+const ENDS_A_TAKE: Rules = { ...ALONGSIDE, take: "end", leadIn: "end" };
 
 export const TRANSITIONS: Record<Command["type"], Rules> = {
-  record: { take: "drop", playback: "end", wind: "end" },
-  pause: { take: "end", playback: "drop", wind: "drop" },
-  stop: { take: "drop", playback: "end", wind: "end" },
-  release: { take: "drop", playback: "drop", wind: "keep" },
+  record: { ...TAKES_OVER, take: "drop", leadIn: "keep" },
+  sayAgain: { ...TAKES_OVER, leadIn: "keep" },
+  pause: { ...IGNORED, take: "end" },
+  stop: { ...TAKES_OVER, take: "drop" },
+  release: { ...IGNORED, wind: "keep" },
+  cut: { ...TAKES_OVER, take: "actOn", playback: "keep" },
+  undo: { ...TAKES_OVER, take: "actOn", leadIn: "actOn" },
 
   skip: ENDS_A_TAKE,
   jump: ENDS_A_TAKE,
@@ -29,14 +38,14 @@ export const TRANSITIONS: Record<Command["type"], Rules> = {
   play: TAKES_OVER,
   hearRange: TAKES_OVER,
   hearJoin: TAKES_OVER,
-  cut: TAKES_OVER,
   deleteAll: TAKES_OVER,
-  undo: TAKES_OVER,
   redo: TAKES_OVER,
   background: TAKES_OVER,
   leave: TAKES_OVER,
   close: TAKES_OVER,
 
+  speed: ALONGSIDE,
+  arrive: ALONGSIDE,
   dismissNotice: ALONGSIDE,
   tick: ALONGSIDE,
 };

@@ -155,7 +155,12 @@ test("a recovered take is announced until the author has seen it, and only its e
   expect(read.mock.calls.reduce((sum, call) => sum + call[2].length, 0)).toBeLessThan(3 * RATE);
 
   const second = await dictaphone({ disk });
-  expect(second.view).toMatchObject({ notice: "recovered", cursor: 30.5 * RATE, canUndo: true });
+  expect(second.view).toMatchObject({
+    notice: "mishaps",
+    mishaps: { recovered: 30.5 * RATE },
+    cursor: 30.5 * RATE,
+    canUndo: true,
+  });
   await second.tap("close");
   expect((await dictaphone({ disk })).view.notice).toBeNull();
 });
@@ -177,7 +182,7 @@ test("with every edit list lost, all takes return in the order they were spoken"
   const later = await it.speak(1);
   await it.disk.remove("draft/edits");
   const reopened = await dictaphone({ disk: it.disk });
-  expect(reopened.view.notice).toBe("recovered");
+  expect(reopened.view.notice).toBe("mishaps");
   await reopened.expectAudio(it.old(), later);
 });
 
@@ -192,20 +197,25 @@ test("a list that cannot be read just now is not replaced", async () => {
 test.each([0, 150, 250])("peaks lost after the first %i are scanned again", async (kept) => {
   const it = await dictaphone({ seconds: 2 });
   await it.speak(1);
-  const peaks = it.disk.bytesOf("draft/peaks").slice();
-  it.disk.files.set("draft/peaks", peaks.slice(0, kept));
+  const peaks = it.disk.bytesOf("draft/peaks-2").slice();
+  it.disk.files.set("draft/peaks-2", peaks.slice(0, kept));
   await Recording.open(it.place);
-  expect([...it.disk.bytesOf("draft/peaks")]).toEqual([...peaks]);
+  expect([...it.disk.bytesOf("draft/peaks-2")]).toEqual([...peaks]);
 });
 
 test("opening, editing and stepping read no audio, and playing reads only a window", async () => {
   const { disk } = await dictaphone({ seconds: 300 });
+  await wait(0);
   const read = vi.spyOn(disk, "read");
   const audioRead = () =>
     read.mock.calls
       .filter(([path]) => path.endsWith(".wav"))
       .reduce((sum, call) => sum + call[2].length / 2, 0);
   const it = await dictaphone({ disk });
+  await wait(0);
+  // The check that the take's end is intact.
+  expect(audioRead()).toBe(0.01 * RATE);
+  read.mockClear();
   await it.mark(100, 200);
   await it.tap("cut");
   await it.tap("undo");

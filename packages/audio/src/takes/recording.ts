@@ -1,58 +1,57 @@
 import { numberedFiles, openRevisions, type Revisions } from "@dictation/storage";
-import { z } from "zod";
+import { lengthOf, type EditList, type Placement, type Range } from "../edit/editList";
+import type { History } from "../edit/history";
+import type { EditedAudio } from "../playback/render";
+import { envelopeOf } from "../waveform/envelope";
+import { MissingAudio } from "./missingAudio";
+import { Peaks } from "./peaks";
+import { restorePeaks, withUnplacedTakes } from "./recovery";
 import {
-  countSchema,
-  lengthOf,
-  placementSchema,
-  takeSplice,
-  type EditList,
-  type Placement,
-} from "../edit/editList";
-import { EMPTY_HISTORY, edit, historySchema, type History } from "../edit/history";
-import { envelopeOf, type Envelope } from "../waveform/envelope";
-import { Peaks } from "../waveform/peaks";
+  NO_RECORDING,
+  NOTHING_TO_TELL,
+  recordingFormat,
+  roomFor,
+  usedTakes,
+  withTake,
+  type SavedRecording,
+} from "./savedRecording";
 import { takePath, takesFolder, type RecordingPlace } from "./takeFiles";
 import { TakeFollower } from "./takeFollower";
 
-const savedSchema = z.object({
-  version: z.literal(1),
-  history: historySchema,
-  /** A take with this number or a higher one has yet to be placed in the list. */
-  nextTake: countSchema,
-  /** Where take `nextTake` goes, noted before the microphone starts. */
-  pending: placementSchema.nullable(),
-  /** Where a recovered take ends, until the author has seen it in the recorder. */
-  recoveredTo: countSchema.nullable(),
-});
-type Saved = z.infer<typeof savedSchema>;
+/** What a kill or a power cut did to a recording. The author must hear of it. */
+export interface Mishaps {
+  /** How many samples of unfinished takes came back. */
+  recovered: number;
+  /** The last edit, or the whole of an unfinished take. */
+  loss: SavedRecording["loss"];
+  /** As far as `findMissing` has looked. */
+  missing: Range[];
+}
 
 /** A recording's folder: its takes, their peaks, and the edit list with its history. One call at a time. */
 export class Recording {
-  private saved: Saved;
+  private saved: SavedRecording;
+  private readonly missing: MissingAudio;
+  /** Kept, because an envelope remembers the pauses that were found in it. */
+  private lastAudio: EditedAudio | null = null;
 
   private constructor(
     readonly place: RecordingPlace,
     readonly peaks: Peaks,
-    private readonly revisions: Revisions<Saved>,
+    private readonly revisions: Revisions<SavedRecording>,
   ) {
-    this.saved = revisions.found ?? {
-      version: 1,
-      history: EMPTY_HISTORY,
-      nextTake: 0,
-      pending: null,
-      recoveredTo: null,
-    };
+    this.saved = revisions.found ?? NO_RECORDING;
+    this.missing = new MissingAudio(place, this.saved.recentTakes);
   }
 
   static async open(place: RecordingPlace): Promise<Recording> {
     const [peaks, revisions] = await Promise.all([
-      Peaks.load(place.disk, `${place.folder}/peaks`),
-      openRevisions(place.disk, `${place.folder}/edits`, savedSchema),
+      Peaks.load(place),
+      openRevisions(place.disk, `${place.folder}/edits`, recordingFormat),
     ]);
     const recording = new Recording(place, peaks, revisions);
-    await recording.restorePeaks();
-    const hasUnplacedTake = (await place.disk.size(takePath(place, recording.saved.nextTake))) > 0;
-    if (hasUnplacedTake || recording.hasPendingTake || !revisions.found) await recording.recover();
+    await restorePeaks(place, peaks, recording.saved);
+    if (await recording.wasCutShort()) await recording.recover();
     return recording;
   }
 
@@ -64,109 +63,91 @@ export class Recording {
     return lengthOf(this.history.list);
   }
 
-  get hasPendingTake(): boolean {
-    return this.saved.pending !== null;
-  }
-
+  /** Where a recovered take ends. */
   get recoveredTo(): number | null {
     return this.saved.recoveredTo;
   }
 
-  envelope(list: EditList = this.history.list): Envelope {
-    return envelopeOf(list, this.peaks, this.place.sampleRate);
+  /** Whether there is a recovery or a loss that the author has yet to see. */
+  get hasNews(): boolean {
+    return this.saved.recoveredTo !== null || this.saved.loss !== undefined;
   }
 
-  /** How long a take may be there. Overwriting inside a full recording adds no length. */
-  roomFor({ mode, at }: Placement): number {
-    return Math.max(0, this.place.limit - (mode === "insert" ? this.length : at));
+  get mishaps(): Mishaps {
+    const { history, recoveredTo, recoveredLength, loss } = this.saved;
+    const recovered = recoveredTo === null ? 0 : (recoveredLength ?? history.undo.at(-1)?.length);
+    return { recovered: recovered ?? 0, loss, missing: this.missing.known(history.list) };
+  }
+
+  audio(list: EditList = this.history.list): EditedAudio {
+    const { place, peaks } = this;
+    if (this.lastAudio?.list !== list)
+      this.lastAudio = { place, list, envelope: envelopeOf(list, peaks, place.sampleRate) };
+    return this.lastAudio;
+  }
+
+  /** It takes a while with many takes, so opening does not wait for it. */
+  findMissing(list: EditList = this.history.list): Promise<Range[]> {
+    return this.missing.find(list);
+  }
+
+  roomFor(placement: Placement): number {
+    return roomFor(this.place, this.saved, placement);
   }
 
   /** If the save fails, nothing changes. */
   change(history: History): Promise<void> {
-    return this.save({ ...this.saved, history, recoveredTo: null });
+    return this.save({ ...this.saved, ...NOTHING_TO_TELL, history });
   }
 
   async beginTake(pending: Placement): Promise<TakeFollower> {
-    const nextTake = Math.max(this.saved.nextTake, this.peaks.count);
-    await this.save({ ...this.saved, nextTake, pending, recoveredTo: null });
-    return new TakeFollower(this.place, this.peaks, nextTake);
+    await this.save({ ...this.saved, ...NOTHING_TO_TELL, pending });
+    return new TakeFollower(this.place, this.peaks, this.saved.nextTake);
   }
 
   /** If the save fails, the take is placed all the same: its note on disk leads to the same list. */
   async finishTake(follower: TakeFollower, placement: Placement, length: number): Promise<void> {
-    this.placeTake(follower, placement, length);
+    this.saved = withTake(this.saved, follower, placement, length);
     await this.saveWithPeaks();
-  }
-
-  /** Places every take that the list does not know yet. One whose note is lost goes at the end. */
-  async recover(): Promise<void> {
-    const before = this.saved;
-    for (const take of await numberedFiles(this.place.disk, takesFolder(this.place))) {
-      if (take < this.saved.nextTake) continue;
-      const follower = await this.follow(take);
-      const noted = take === before.nextTake ? before.pending : null;
-      const placement = noted ?? { mode: "insert", at: this.length };
-      const length = Math.min(
-        await follower.exactSoundEnd(),
-        noted ? this.roomFor(noted) : Infinity,
-      );
-      this.placeTake(follower, placement, length);
-      if (length > 0) this.saved = { ...this.saved, recoveredTo: placement.at + length };
-    }
-    if (this.saved.pending)
-      this.saved = { ...this.saved, nextTake: this.saved.nextTake + 1, pending: null };
-    if (this.saved !== before) await this.saveWithPeaks();
   }
 
   /** For when the author leaves. Removes the takes that neither the list nor its history refers to. */
   async tidy(): Promise<void> {
-    const used = this.usedTakes();
+    const used = usedTakes(this.saved);
     const takes = await numberedFiles(this.place.disk, takesFolder(this.place));
     const unused = takes.filter((take) => take < this.saved.nextTake && !used.has(take));
-    if (unused.length === 0 && this.recoveredTo === null) return;
+    if (unused.length === 0 && !this.hasNews) return;
     // The revision before this one may still refer to them; saving again retires it.
-    await this.save({ ...this.saved, recoveredTo: null });
+    await this.save({ ...this.saved, ...NOTHING_TO_TELL });
     for (const take of unused) await this.place.disk.remove(takePath(this.place, take));
   }
 
-  private placeTake(follower: TakeFollower, placement: Placement, length: number): void {
-    const splice = takeSplice(placement, follower.take, length);
-    const history = length > 0 ? edit(this.history, splice, placement.at).history : this.history;
-    this.saved = { ...this.saved, history, nextTake: follower.peaksEnd + 1, pending: null };
+  private async wasCutShort(): Promise<boolean> {
+    const { place, peaks, revisions, saved } = this;
+    if (!revisions.found || revisions.fellBack || saved.pending) return true;
+    return (
+      peaks.count > saved.nextTake || (await place.disk.size(takePath(place, saved.nextTake))) > 0
+    );
   }
 
-  private async follow(take: number): Promise<TakeFollower> {
-    const follower = new TakeFollower(this.place, this.peaks, take);
-    await follower.catchUp(true);
-    return follower;
+  private async recover(): Promise<void> {
+    const before = this.saved;
+    this.saved = await withUnplacedTakes(this.place, this.peaks, before);
+    // The save that follows a take's note only places that take, which has now been done again.
+    if (this.revisions.fellBack && !before.pending) this.saved = { ...this.saved, loss: "edit" };
+    if (this.saved === before) return this.peaks.endAt(before.nextTake);
+    // On a full disk it opens all the same, and the next opening comes to the same result.
+    await Promise.allSettled([this.saveWithPeaks()]);
   }
 
-  private async restorePeaks(): Promise<void> {
-    if (this.peaks.count >= this.saved.nextTake) return;
-    const takes = [...this.usedTakes()].sort((a, b) => a - b);
-    const unscanned = takes.filter((_, i) => (takes[i + 1] ?? Infinity) > this.peaks.count);
-    for (const take of unscanned) await this.follow(take);
-    await this.savePeaks();
-  }
-
-  private usedTakes(): Set<number> {
-    const { list, undo, redo } = this.history;
-    const segments = [...undo, ...redo].flatMap((step) => step.segments).concat(list);
-    return new Set(segments.map((segment) => segment.take));
-  }
-
-  private async save(saved: Saved): Promise<void> {
+  private async save(saved: SavedRecording): Promise<void> {
     await this.revisions.save(saved);
     this.saved = saved;
   }
 
-  private savePeaks(): Promise<void> {
-    this.peaks.growTo(this.saved.nextTake);
-    return this.peaks.save();
-  }
-
   private async saveWithPeaks(): Promise<void> {
+    this.peaks.endAt(this.saved.nextTake);
     await this.save(this.saved);
-    await this.savePeaks();
+    await this.peaks.save();
   }
 }

@@ -1,14 +1,8 @@
-import {
-  WAV_HEADER_BYTES,
-  byteOffsetOf,
-  bytesOf,
-  sampleRateOf,
-  samplesIn,
-  wavHeader,
-} from "../formats/wav";
-import { PEAKS_PER_SECOND, peakOf, type Peaks } from "../waveform/peaks";
+import { WAV_HEADER_BYTES, byteOffsetOf, bytesOf, sampleRateOf, wavHeader } from "../formats/wav";
+import { LEAD_PEAKS, PEAKS_PER_SECOND, SILENT_PEAK, measure } from "../waveform/measure";
+import type { Peaks } from "./peaks";
 import { createResampler, type Resampler } from "./resample";
-import { appendFrom, readTake, takePath, type RecordingPlace } from "./takeFiles";
+import { appendFrom, readTake, takeLength, takePath, type RecordingPlace } from "./takeFiles";
 
 /**
  * Reads a take's file as it grows, and learns its length and peaks from the bytes alone. So the
@@ -25,7 +19,7 @@ export class TakeFollower {
   private readonly samplesPerPeak: number;
 
   constructor(
-    private readonly place: RecordingPlace,
+    readonly place: RecordingPlace,
     private readonly peaks: Peaks,
     readonly captured: number,
   ) {
@@ -40,7 +34,7 @@ export class TakeFollower {
 
   /** `complete` says that the file has stopped growing, so its last few samples count too. */
   async catchUp(complete: boolean): Promise<void> {
-    const captured = await this.samplesOf(this.captured);
+    const captured = await takeLength(this.place, this.captured);
     if (captured === 0) return;
     if (!this.headerRead) await this.readHeader();
     const onDisk = this.resampler
@@ -49,37 +43,18 @@ export class TakeFollower {
     await this.scanTo(complete ? onDisk : onDisk - (onDisk % this.samplesPerPeak));
   }
 
-  /** Where the exact zeros at the take's end begin, to the nearest peak above. */
+  /** Where the exact zeros at the take's end begin, going by its peaks. */
   soundEnd(): number {
     let end = this.peaksEnd;
-    while (end > this.take && this.peaks.at(end - 1) === 0) end--;
+    while (end > this.take && this.peaks.at(end - 1) === SILENT_PEAK) end--;
     return Math.min(this.length, (end - this.take) * this.samplesPerPeak);
-  }
-
-  /** The same to the sample. A run shorter than one peak is sound that happens to cross zero. */
-  async exactSoundEnd(): Promise<number> {
-    const end = this.soundEnd();
-    if (end === 0) return 0;
-    const tail = new Int16Array(Math.min(end, this.samplesPerPeak));
-    await readTake(this.place, this.take, end - tail.length, tail);
-    const exact =
-      end -
-      Math.max(
-        0,
-        tail.reverse().findIndex((sample) => sample !== 0),
-      );
-    return this.length - exact < this.samplesPerPeak ? this.length : exact;
-  }
-
-  private async samplesOf(take: number): Promise<number> {
-    return samplesIn(await this.place.disk.size(takePath(this.place, take)));
   }
 
   private async readHeader(): Promise<void> {
     const { disk, sampleRate } = this.place;
     const header = new Uint8Array(WAV_HEADER_BYTES);
     await disk.read(takePath(this.place, this.captured), 0, header);
-    // A power cut can blank the header, which is rewritten after every buffer.
+    // A power cut can blank the header.
     const capturedRate = sampleRateOf(header) || sampleRate;
     if (capturedRate !== sampleRate) {
       this.take = this.captured + 1;
@@ -96,7 +71,7 @@ export class TakeFollower {
   ): Promise<number> {
     const total = resampler.outputLength(captured, complete);
     const { disk, sampleRate } = this.place;
-    for (let from = await this.samplesOf(this.take); from < total; from += sampleRate) {
+    for (let from = await takeLength(this.place, this.take); from < total; from += sampleRate) {
       const output = { from, to: Math.min(total, from + sampleRate) };
       const needed = resampler.inputRange(output);
       const input = new Int16Array(needed.to - needed.from);
@@ -118,12 +93,13 @@ export class TakeFollower {
     const scanned = (this.peaks.count - this.take) * this.samplesPerPeak;
     this.length = Math.max(this.length, Math.min(end, scanned));
     while (this.length < end) {
-      const samples = new Int16Array(Math.min(end - this.length, this.place.sampleRate));
-      await readTake(this.place, this.take, this.length, samples);
-      for (let i = 0, index = this.peaksEnd; i < samples.length; i += this.samplesPerPeak) {
-        this.peaks.set(index++, peakOf(samples.subarray(i, i + this.samplesPerPeak)));
-      }
-      this.length += samples.length;
+      const { sampleRate } = this.place;
+      const lead = Math.min(this.length, LEAD_PEAKS * this.samplesPerPeak);
+      const samples = new Int16Array(lead + Math.min(end - this.length, sampleRate));
+      await readTake(this.place, this.take, this.length - lead, samples);
+      this.peaks.endAt(this.peaksEnd);
+      this.peaks.add(measure(samples, lead, sampleRate));
+      this.length += samples.length - lead;
     }
   }
 }

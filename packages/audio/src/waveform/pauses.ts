@@ -1,8 +1,8 @@
 /** Finds the pauses between phrases in the stored peaks. No audio is read. */
 
-import { within } from "../edit/marks";
+import type { Range } from "../edit/editList";
 import type { Envelope } from "./envelope";
-import { LOUDEST_PEAK, PEAKS_PER_SECOND, STEPS_PER_DECIBEL } from "./peaks";
+import { LOUDEST_PEAK, PEAKS_PER_SECOND, STEPS_PER_DECIBEL } from "./measure";
 
 // Lengths here are counted in peaks.
 /** Longer than the silence inside a word, such as the one before a "p" or a "t". */
@@ -11,35 +11,37 @@ const SHORTEST_PAUSE = 0.26 * PEAKS_PER_SECOND;
 const SHORTEST_SOUND = 0.04 * PEAKS_PER_SECOND;
 /** Noise hides a phrase's soft start, so the cursor stops this far ahead of what was heard. */
 const LEAD_IN = 0.5 * PEAKS_PER_SECOND;
-/** One step goes no further, which bounds its cost. */
-const REACH = 30 * PEAKS_PER_SECOND;
 /** The room's noise is judged anew for each block, since authors walk from room to room. */
 const BLOCK = 5 * PEAKS_PER_SECOND;
 
 const LEAST_ABOVE_NOISE = 2 * STEPS_PER_DECIBEL;
 const MOST_BELOW_SPEECH = 26 * STEPS_PER_DECIBEL;
 
-/** The next stop before (-1) or after (1) `position`, in samples. The recording's ends are stops too. */
-export function pauseFrom(envelope: Envelope, position: number, direction: -1 | 1): number {
-  const here = position / envelope.samplesPerPeak;
-  const furthest = here + direction * REACH;
-  const stops = stopsBetween(envelope, Math.min(here, furthest), Math.max(here, furthest));
-  const stop = (direction > 0 ? stops[0] : stops[stops.length - 1]) ?? furthest;
-  return within(stop * envelope.samplesPerPeak, envelope.length);
+/** A silence between two phrases, or before the first or after the last. In samples. */
+export interface Pause extends Range {
+  /** Where inside it one phrase gives way to the next: at the recording's ends, that end. */
+  bound: number;
 }
 
-function stopsBetween(envelope: Envelope, from: number, to: number): number[] {
+/** The pauses that touch a range, whole and in order. Each is the same whatever range finds it. */
+export function pausesBetween(envelope: Envelope, from: number, to: number): Pause[] {
+  const { samplesPerPeak, length } = envelope;
+  const inSamples = (peak: number): number => Math.min(length, peak * samplesPerPeak);
+  return pausesNear(envelope, from / samplesPerPeak, to / samplesPerPeak)
+    .map((it) => ({ from: inSamples(it.from), to: inSamples(it.to), bound: inSamples(it.bound) }))
+    .filter((pause) => pause.to >= from && pause.from <= to);
+}
+
+function pausesNear(envelope: Envelope, from: number, to: number): Pause[] {
+  const end = Math.ceil(envelope.length / envelope.samplesPerPeak);
   // Whole blocks with a margin, so that a stop is the same from wherever it is approached.
   const first = Math.max(0, Math.floor(from / BLOCK) - 2) * BLOCK;
-  const last = Math.min(
-    (Math.ceil(to / BLOCK) + 2) * BLOCK,
-    Math.floor(envelope.length / envelope.samplesPerPeak),
-  );
+  const last = Math.min((Math.ceil(to / BLOCK) + 2) * BLOCK, end);
   const peaks = new Uint8Array(Math.max(0, last - first)).map((_, i) =>
     envelope.peakAt((first + i) * envelope.samplesPerPeak),
   );
 
-  const stops: number[] = [];
+  const pauses: Pause[] = [];
   let threshold = 0;
   let quietSince = 0;
   let loudRun = 0;
@@ -50,11 +52,14 @@ function stopsBetween(envelope: Envelope, from: number, to: number): number[] {
     if (loudRun < SHORTEST_SOUND) continue;
     const onset = i + 1 - loudRun;
     const pause = onset - quietSince;
+    const bound = quietSince && first + onset - Math.min(LEAD_IN, Math.floor(pause / 2));
     if (pause >= SHORTEST_PAUSE)
-      stops.push(first + onset - Math.min(LEAD_IN, Math.floor(pause / 2)));
+      pauses.push({ from: first + quietSince, to: first + onset, bound });
     quietSince = i + 1;
   }
-  return stops.filter((stop) => stop > from && stop < to);
+  if (last === end && peaks.length - quietSince >= SHORTEST_PAUSE)
+    pauses.push({ from: first + quietSince, to: end, bound: end });
+  return pauses;
 }
 
 function speechThreshold(peaks: Uint8Array): number {

@@ -2,6 +2,7 @@
 
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { WAV_HEADER_BYTES, sampleRateOf } from "@dictation/audio";
 import type { StoredDictation } from "@dictation/office/testing/testOffice";
 import { expect } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native/pure";
@@ -13,10 +14,12 @@ import {
   type Picture,
   readPicture,
   signal,
+  storage,
 } from "../../fakes";
 import { launch, pass, until } from "./app";
 import { button, openTab, see, switchOn, tap, type } from "./controls";
 import type { Office } from "./office";
+import { expectPieces } from "./samples";
 
 export async function signIn(office: Office, userName: string): Promise<void> {
   await tap("Sign in");
@@ -35,7 +38,7 @@ export async function link(office: Office, userName: string = "lawyer"): Promise
 export async function newLetter(): Promise<void> {
   await openTab("Drafts");
   await tap("New dictation", /^Letter.*Vocabulary/);
-  await see(/^(Tap Record and speak|Nothing recorded yet)/);
+  await see(/^(Tap Record and speak|Dictating needs the microphone)/);
 }
 
 /** From a new installation to the Recorder of an empty letter. */
@@ -45,18 +48,38 @@ export async function beginLetter(office: Office): Promise<void> {
   await newLetter();
 }
 
-/** Records until `end` has ended the take, and returns all that the microphone heard meanwhile. */
-export async function dictate(
+/** The take that `action` made, once it is checked to be all that the microphone heard meanwhile. */
+export async function takeMadeBy(action: () => Promise<number>): Promise<Int16Array> {
+  const takes = (): string[] => filesUnder(storage.documents).filter((it) => it.includes("takes"));
+  const [before, pressedAt] = [takes(), mic.position];
+  const releasedAt = await action();
+  await until(() => expect(screen.getByTestId("phase").props.children).toMatch(/ mode$/));
+
+  const file = readFileSync(takes().find((path) => !before.includes(path))!);
+  const stored = new Int16Array(Uint8Array.from(file.subarray(WAV_HEADER_BYTES)).buffer);
+  const take = stored.subarray(0, stored.findLastIndex((sample) => sample !== 0) + 1);
+  // The fake counts in whole buffers, and a tap lasts up to two more.
+  const buffer = sampleRateOf(file) / 10;
+  const from = Array.from({ length: 4 * buffer }, (_, i) => pressedAt - buffer + i).find((start) =>
+    signal(start, 8).every((sample, i) => sample === take[i]),
+  )!;
+  expectPieces(take, signal(from, take.length));
+  expect(from + take.length).toBeGreaterThanOrEqual(releasedAt);
+  return take;
+}
+
+/** Records until `end` has ended the take. */
+export function dictate(
   seconds: number,
   end: () => Promise<unknown> = () => tap("Pause"),
 ): Promise<Int16Array> {
-  const from = mic.position;
-  await tap("Record");
-  await pass(seconds * 1000);
-  await end();
-  await until(() => expect(screen.getByTestId("phase").props.children).toMatch(/ mode$/));
-  expect(mic.isOn()).toBe(false);
-  return signal(from, mic.position - from);
+  return takeMadeBy(async () => {
+    await tap("Record");
+    await pass(seconds * 1000);
+    const releasedAt = mic.position;
+    await end();
+    return releasedAt;
+  });
 }
 
 /** Plays the whole recording, which lasts at most `seconds`, and returns what could be heard. */

@@ -1,15 +1,15 @@
 import type { Attachment, Dictation } from "@dictation/delivery";
 import { messageOf, LIMITS } from "@dictation/protocol";
-import { useValue } from "@legendapp/state/react";
 import { useEffect, useState, type ReactNode } from "react";
 import { Image, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "../../hooks/useAccount";
 import { useFileUri } from "../../hooks/useFileUri";
+import { usePhotosUnderWay } from "../../hooks/usePhotos";
+import { useIsForeground } from "../../hooks/useSession";
 import { deniedSources, pickPhotos, type PhotoSource } from "../../services/device/photoPicker";
 import { platformInfo } from "../../services/device/platformInfo";
 import { NOT_AN_IMAGE } from "../../state/dictations/draftPhotos";
-import { foreground$ } from "../../state/session/deviceState";
 import { reportProblem } from "../../state/session/problems";
 import { Button } from "../../ui/Button";
 import { confirm } from "../../ui/Confirm";
@@ -21,8 +21,8 @@ import { Tap } from "../../ui/Tap";
 /** A draft's photos: add from the camera or the library, tap to delete. */
 export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }): ReactNode {
   const { photos } = useAccount();
-  const underWay = useValue(() => photos.underWay$[id]!.get()) ?? 0;
-  const foreground = useValue(foreground$);
+  const underWay = usePhotosUnderWay(id);
+  const foreground = useIsForeground();
   const [denied, setDenied] = useState({ camera: false, library: false });
   const room = LIMITS.photos - attachments.length - underWay;
 

@@ -1,11 +1,10 @@
 import type { Dictation } from "@dictation/delivery";
 import { minutesAndSeconds } from "@dictation/protocol";
-import { useValue } from "@legendapp/state/react";
 import { Stack, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useAccount } from "../../hooks/useAccount";
 import { useRecipientName } from "../../hooks/useDelivery";
-import { useDictation, useListIds } from "../../hooks/useDictations";
+import { useAreAllLoaded, useDictation, useListIds } from "../../hooks/useDictations";
 import { useTask } from "../../hooks/useTask";
 import { CardList } from "../../ui/CardList";
 import { Tap } from "../../ui/Tap";
@@ -21,9 +20,9 @@ export function SentList({
   list: "sent" | "memos";
   empty: ReactElement;
 }): ReactNode {
-  const { dictations, outbox, status } = useAccount();
+  const { outbox, status } = useAccount();
   const ids = useListIds(list);
-  const complete = useValue(dictations.complete$);
+  const complete = useAreAllLoaded();
   const [refreshing, run] = useTask();
 
   function refresh(): void {

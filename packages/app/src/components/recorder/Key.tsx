@@ -1,18 +1,19 @@
-/** The recorder's keys, and the raised card that holds them. */
+/** The recorder's keys. */
 
 import type { Command } from "@dictation/audio";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
+import { useIsEmpty, useRecorder } from "../../hooks/useRecorder";
 import { Icon, type IconName } from "../../ui/Icon";
 import type { Colors } from "../../ui/palette";
 import { Tap, type TapProps } from "../../ui/Tap";
+import { isTall } from "../../ui/theme";
 import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 
 export interface KeyProps extends TapProps {
   label: string;
-  /** The word under the icon, where the label is too long for that. */
+  /** The words under the icon, where they differ from the label. */
   caption?: string;
   icon: IconName;
   ink?: keyof Colors;
@@ -33,7 +34,14 @@ export function Key({
   return (
     <Tap aria-label={label} {...tap} style={[styles.key(grow), ground && styles.filled(ground)]}>
       <Icon name={icon} color={ink} size={ground ? 30 : 22} />
-      <Txt {...TIGHT_TEXT} kind="caption" color={ink}>
+      {/* Large text wraps between words, and a single word shrinks, so no caption is cut short. */}
+      <Txt
+        {...TIGHT_TEXT}
+        numberOfLines={/\s/.test(caption) ? 2 : 1}
+        centered
+        kind="caption"
+        color={ink}
+      >
         {caption}
       </Txt>
     </Tap>
@@ -47,39 +55,20 @@ export function CommandKey({ command, ...key }: KeyProps & { command: Command })
   return <Key disabled={isEmpty} onPress={() => recorder.send(command)} {...key} />;
 }
 
-export function useIsEmpty(): boolean {
-  return useRecorderView(({ envelope }) => envelope.length === 0);
-}
-
 export function KeyRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
-
-export function KeyCard({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.card}>{children}</View>;
-}
-
-/** From this height on there is room for larger keys. */
-const TALL_SCREEN = 700;
 
 const styles = StyleSheet.create((theme, runtime) => ({
   key: (grow: number) => ({
     flex: grow,
     alignItems: "center",
-    minHeight: theme.size.touch + (runtime.screen.height < TALL_SCREEN ? 0 : theme.space.md),
+    minHeight: theme.size.touch + (isTall(runtime.screen) ? theme.space.md : 0),
   }),
   filled: (ground: keyof Colors) => ({
-    minHeight: theme.size.thumbnail + (runtime.screen.height < TALL_SCREEN ? 0 : theme.space.lg),
+    minHeight: theme.size.thumbnail + (isTall(runtime.screen) ? theme.space.xl : theme.space.xs),
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors[ground],
   }),
   row: { flexDirection: "row", alignItems: "center", gap: theme.space.xs },
-  card: {
-    gap: theme.space.xs,
-    padding: theme.space.sm,
-    borderRadius: theme.radius.group,
-    borderWidth: 1,
-    borderColor: theme.colors.line,
-    backgroundColor: theme.colors.card,
-  },
 }));

@@ -76,6 +76,6 @@ const styles = StyleSheet.create((theme) => ({
     margin: theme.space.xs,
     padding: theme.space.xs,
     borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.error,
+    backgroundColor: theme.colors.accent,
   },
 }));

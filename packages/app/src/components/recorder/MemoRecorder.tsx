@@ -1,15 +1,15 @@
 import { useEffect, type ReactNode } from "react";
 import { useAccount } from "../../hooks/useAccount";
 import { useListIds } from "../../hooks/useDictations";
-import { RecorderContext, useMicrophoneDenied, useOpenRecorder } from "../../hooks/useRecorder";
+import { useIsEmpty } from "../../hooks/useRecorder";
 import { useTask } from "../../hooks/useTask";
 import { reportProblem } from "../../state/session/problems";
-import { MicrophoneDenied } from "../shell/Denied";
-import { DeleteKey, ModeKeys } from "./EditKeys";
-import { Key, KeyCard, KeyRow, useIsEmpty } from "./Key";
-import { Overview } from "./Overview";
-import { Readout, RecorderNotice } from "./Readout";
-import { MainKeys } from "./TransportKeys";
+import { Key } from "./Key";
+import { KeyCard } from "./KeyCard";
+import { MessageRow } from "./MessageRow";
+import { OpenRecorder } from "./OpenRecorder";
+import { Readout } from "./Readout";
+import { WaveCard } from "./WaveCard";
 
 /** A small recorder on the one memo that has not been sent yet. */
 export function MemoRecorder(): ReactNode {
@@ -18,29 +18,14 @@ export function MemoRecorder(): ReactNode {
   useEffect(() => {
     if (!id) drafts.ensureMemo().catch(reportProblem);
   }, [drafts, id]);
-  return id ? <OpenMemo key={id} id={id} /> : null;
-}
-
-function OpenMemo({ id }: { id: string }): ReactNode {
-  const recorder = useOpenRecorder(id);
-  const denied = useMicrophoneDenied();
-  if (denied) return <MicrophoneDenied />;
+  if (!id) return null;
   return (
-    recorder && (
-      <RecorderContext value={recorder}>
-        <KeyCard>
-          <RecorderNotice kind="memo" />
-          <Readout />
-          <KeyRow>
-            <DeleteKey />
-            <Overview shown={Infinity} />
-            <SendKey id={id} />
-          </KeyRow>
-          <ModeKeys />
-          <MainKeys />
-        </KeyCard>
-      </RecorderContext>
-    )
+    <OpenRecorder id={id}>
+      <Readout />
+      <WaveCard action={<SendKey id={id} />} />
+      <MessageRow kind="memo" />
+      <KeyCard />
+    </OpenRecorder>
   );
 }
 

@@ -1,86 +1,99 @@
-import { useState, type ReactNode } from "react";
+import { voiceLevel } from "@dictation/audio";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useRecorderView } from "../../hooks/useRecorder";
-import { IconButton } from "../../ui/Button";
-import { Txt } from "../../ui/Txt";
-import { useSize } from "./gestures";
+import { phaseText } from "../../state/recorder/statusWording";
+import { Meter } from "../../ui/Meter";
+import { TIGHT_TEXT, Txt } from "../../ui/Txt";
+import { CommandKey } from "./Key";
 import { Overview } from "./Overview";
-import { Waveform } from "./Waveform";
-import { BAR_PITCH } from "./waveShapes";
 
-/** In peaks per bar. This shows about 10 s, so a 5 s rewind stays in view. */
-const USUAL_SCALE = 12;
-const ZOOM_STEP = 3;
+interface WaveCardProps extends PropsWithChildren {
+  /** How many samples the waveform shows. */
+  shown?: number;
+  /** A key at the end of the overview's row. */
+  action?: ReactNode;
+}
 
-/** The waveform over its overview, with the zoom that they share. */
-export function WaveCard({ blankText }: { blankText: string }): ReactNode {
-  const [size, onLayout] = useSize();
-  const [wanted, setWanted] = useState(USUAL_SCALE);
-  const bars = Math.max(1, size.width / BAR_PITCH);
-  const isBlank = useRecorderView(
-    ({ envelope, phase }) => envelope.length === 0 && phase === "idle",
-  );
-  const samplesPerPeak = useRecorderView(({ envelope }) => envelope.samplesPerPeak);
-  // The cursor stays in the middle, so all is in view once the recording fits in half the width.
-  const widest = useRecorderView(({ envelope }) =>
-    Math.max(USUAL_SCALE, Math.ceil((2 * envelope.length) / samplesPerPeak / bars)),
-  );
-  const scale = Math.min(widest, Math.round(wanted));
-
-  const zoom = (factor: number): void =>
-    setWanted((before) => Math.max(1, Math.min(widest, Math.min(widest, before) / factor)));
-
+/** What the recorder is doing, over the waveform if there is one, over the overview. */
+export function WaveCard({ shown = 0, action, children }: WaveCardProps): ReactNode {
   return (
     <View style={styles.card}>
-      <View onLayout={onLayout} style={styles.wave}>
-        {isBlank ? (
-          <Txt centered color="muted">
-            {blankText}
-          </Txt>
-        ) : (
-          <Waveform
-            width={size.width}
-            height={size.height}
-            samplesPerBar={scale * samplesPerPeak}
-            onZoom={zoom}
-          />
-        )}
-      </View>
+      <PhaseLine />
+      {children}
       <View style={styles.strip}>
-        <IconButton
-          label="Zoom out"
-          icon="magnify-minus-outline"
-          color="muted"
-          disabled={scale >= widest}
-          onPress={() => zoom(1 / ZOOM_STEP)}
+        <CommandKey
+          label="Jump to start"
+          caption="Start"
+          icon="page-first"
+          command={{ type: "jump", direction: -1 }}
         />
-        <Overview shown={bars * scale * samplesPerPeak} />
-        <IconButton
-          label="Zoom in"
-          icon="magnify-plus-outline"
-          color="muted"
-          disabled={scale <= 1 || isBlank}
-          onPress={() => zoom(ZOOM_STEP)}
+        <Overview shown={shown} />
+        <CommandKey
+          label="Jump to end"
+          caption="End"
+          icon="page-last"
+          command={{ type: "jump", direction: 1 }}
         />
+        {action}
       </View>
+    </View>
+  );
+}
+
+function PhaseLine(): ReactNode {
+  const isLive = useRecorderView(({ phase }) => phase === "recording");
+  return (
+    <View style={styles.phase}>
+      {isLive && <View style={styles.lamp} />}
+      <Txt
+        {...TIGHT_TEXT}
+        testID="phase"
+        kind="label"
+        color={isLive ? "error" : "muted"}
+        style={styles.words}
+      >
+        {useRecorderView(phaseText)}
+      </Txt>
+      {isLive && <Level />}
+    </View>
+  );
+}
+
+function Level(): ReactNode {
+  const level = useRecorderView(({ envelope, cursor }) => voiceLevel(envelope, cursor));
+  const isTooLoud = useRecorderView(({ notice }) => notice === "clipping");
+  return (
+    <View style={styles.level}>
+      <Meter label="Microphone level" fraction={level} tone={isTooLoud ? "caution" : "good"} />
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   card: {
-    flex: 1,
+    flexGrow: 1,
     overflow: "hidden",
     borderRadius: theme.radius.card,
     borderWidth: 1,
     borderColor: theme.colors.line,
     backgroundColor: theme.colors.card,
   },
-  wave: { flex: 1, justifyContent: "center" },
-  strip: {
+  phase: {
     flexDirection: "row",
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.colors.line,
+    alignItems: "center",
+    gap: theme.space.sm,
+    paddingTop: theme.space.xs,
+    paddingHorizontal: theme.space.md,
   },
+  words: { flexShrink: 1 },
+  level: { flex: 1 },
+  lamp: {
+    width: theme.space.md,
+    height: theme.space.md,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.error,
+  },
+  strip: { flexDirection: "row", alignItems: "center" },
 }));

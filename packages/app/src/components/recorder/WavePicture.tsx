@@ -1,9 +1,11 @@
-import { markedRange, type Envelope, type Range, type RecorderView } from "@dictation/audio";
+import { selectionOf, type Envelope, type Range, type RecorderView } from "@dictation/audio";
 import type { PropsWithChildren, ReactNode } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 import { useUnistyles } from "react-native-unistyles";
-import { BAR_WIDTH, barsPath, spanOf, xOf, type Viewport } from "./waveShapes";
-import { MODES } from "./wording";
+import { BAR_WIDTH, barsPath, joinsPath, spanOf, xOf, type Viewport } from "./waveShapes";
+
+const NOWHERE: Range = { from: 0, to: 0 };
+const TINT = 0.16;
 
 interface WavePictureProps extends PropsWithChildren {
   view: RecorderView;
@@ -12,7 +14,7 @@ interface WavePictureProps extends PropsWithChildren {
   testID?: string;
 }
 
-/** Draws a stretch of the recording with its take, marks and cursor, for the waveform and the overview. */
+/** Draws a stretch of the recording with its selection, joins and cursor, for the waveform and the overview. */
 export function WavePicture({
   view,
   viewport,
@@ -21,17 +23,12 @@ export function WavePicture({
   children,
 }: WavePictureProps): ReactNode {
   const { colors } = useUnistyles().theme;
-  const { envelope, cursor, take, marks, mode } = view;
-  const modeTone = MODES[mode].tone;
-  const tone = take ? modeTone : "error";
-  const focus = take
-    ? { from: take.from, to: cursor }
-    : (markedRange(marks, envelope.length) ?? { from: 0, to: 0 });
-  // While overwriting, the audio that is giving way is drawn small and pale above the new.
-  const replaced = take &&
-    mode === "overwrite" && { from: take.from, to: Math.min(cursor, take.before.length) };
+  const { envelope, cursor, take, marks, mishaps } = view;
+  const selection = selectionOf(view) ?? NOWHERE;
+  const focus = take ? { from: take.placement.at, to: cursor } : selection;
+  const ink = take ? colors.error : colors.accent;
 
-  const bars = (of: Envelope, range: Range, y = 0.5, reach = 0.45): string =>
+  const bars = (of: Envelope, range: Range, y = 0.5, reach = 0.42): string =>
     barsPath(of, viewport, range, Math.round(y * height), reach * height);
   const rule = (sample: number | null): string =>
     sample === null ? "" : `M${xOf(viewport, sample).toFixed(1)} 0v${height}`;
@@ -48,14 +45,31 @@ export function WavePicture({
       strokeLinecap="round"
     >
       {children}
-      <Rect {...spanOf(viewport, focus)} height={height} fill={colors[tone]} opacity={0.12} />
-      {replaced ? (
-        <Path d={bars(take.before, replaced, 0.1, 0.1)} stroke={colors.wave} opacity={0.7} />
-      ) : null}
+      <Rect {...spanOf(viewport, selection)} height={height} fill={ink} opacity={TINT} />
+      {!take &&
+        mishaps.missing.map((range) => (
+          <Rect
+            key={range.from}
+            {...spanOf(viewport, range)}
+            height={height}
+            fill={colors.caution}
+            stroke={colors.caution}
+            opacity={2 * TINT}
+          />
+        ))}
+      {/* While overwriting, the audio that is giving way is drawn small and pale above the new. */}
+      {take?.placement.mode === "overwrite" && (
+        <Path
+          d={bars(take.before, { ...focus, to: Math.min(cursor, take.before.length) }, 0.1, 0.1)}
+          stroke={colors.wave}
+          opacity={0.7}
+        />
+      )}
       <Path d={rest} stroke={colors.wave} />
-      <Path d={bars(envelope, focus)} stroke={colors[tone]} />
-      <Path d={rule(marks.start) + rule(marks.end)} stroke={colors.error} strokeWidth={1.5} />
-      <Path d={rule(cursor)} stroke={colors[modeTone]} />
+      <Path d={bars(envelope, focus)} stroke={ink} />
+      <Path d={joinsPath(envelope.joins, viewport, height)} fill={colors.notice} />
+      <Path d={rule(marks.start) + rule(marks.end)} stroke={colors.accent} strokeWidth={1.5} />
+      <Path d={rule(cursor)} stroke={take ? colors.error : colors.text} strokeWidth={2} />
     </Svg>
   );
 }

@@ -60,7 +60,7 @@ function MovingWave({ width, height, samplesPerBar }: Omit<WaveformProps, "onZoo
   const { cursor, take, marks } = view;
   // A take first pushes the cursor along a still picture, which shows the tail moving or going.
   const lead = useEasedBack(
-    take && Math.min(width * TAKE_LEAD, ((cursor - take.from) / samplesPerBar) * BAR_PITCH),
+    take && Math.min(width * TAKE_LEAD, ((cursor - take.placement.at) / samplesPerBar) * BAR_PITCH),
   );
   const viewport = {
     from: cursor - ((width / 2 + lead) / BAR_PITCH) * samplesPerBar,

@@ -61,3 +61,27 @@ export function ticksIn(viewport: Viewport, length: number, sampleRate: number):
     ticks.push(tick);
   return ticks;
 }
+
+/** A pin for each visible join. Those that would overlap are drawn once. */
+export function joinsPath(joins: number[], viewport: Viewport, height: number): string {
+  const end = viewport.from + (viewport.width / BAR_PITCH) * viewport.samplesPerBar;
+  let path = "";
+  for (
+    let join = firstFrom(joins, viewport.from);
+    join <= end;
+    join = firstFrom(joins, join + 2 * viewport.samplesPerBar)
+  ) {
+    path += `M${(xOf(viewport, join) - 4).toFixed(1)} 0h8l-3.5 5V${height}h-1V5z`;
+  }
+  return path;
+}
+
+function firstFrom(sorted: number[], least: number): number {
+  let low = 0;
+  for (let high = sorted.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle]! < least) low = middle + 1;
+    else high = middle;
+  }
+  return sorted[low] ?? Infinity;
+}

@@ -1,13 +1,13 @@
-import { useValue } from "@legendapp/state/react";
 import { useKeepAwake } from "expo-keep-awake";
 import type { PropsWithChildren, ReactNode } from "react";
-import { LinkedContext, useAccount } from "../../hooks/useAccount";
-import { currentAccount, link } from "../../state/session/link";
+import { LinkedContext } from "../../hooks/useAccount";
+import { useMustStayAwake } from "../../hooks/useMustStayAwake";
+import { useLink, useOpenAccount } from "../../hooks/useSession";
 
 /** Gives screens the open account, and takes them all away with it. */
 export function AccountFrame({ children }: PropsWithChildren): ReactNode {
-  const account = useValue(currentAccount);
-  const { office, pairing } = useValue(link.get);
+  const account = useOpenAccount();
+  const { office, pairing } = useLink();
   if (!account || !office || !pairing) return null;
   return (
     <LinkedContext value={{ account, pairing, serverUrl: office.serverUrl }}>
@@ -17,15 +17,8 @@ export function AccountFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** A screen that locks would end a take, and suspend the encoder. */
 function AwakeWhileBusy(): ReactNode {
-  const { sendProgress$, recordings } = useAccount();
-  const isBusy = useValue(
-    () =>
-      recordings.takeRunning$.get() ||
-      Object.values(sendProgress$.get()).some((it) => "fraction" in it),
-  );
-  return isBusy && <Awake />;
+  return useMustStayAwake() && <Awake />;
 }
 
 function Awake(): ReactNode {

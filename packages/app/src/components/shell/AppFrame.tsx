@@ -1,4 +1,3 @@
-import { useValue } from "@legendapp/state/react";
 import { useFonts } from "expo-font";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
@@ -7,8 +6,9 @@ import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useLaunchStage } from "../../hooks/useSession";
 import { isSignInPopup } from "../../services/office/signInPage";
-import { launch, launch$ } from "../../state/session/launch";
+import { launch } from "../../state/session/launch";
 import { ConfirmHost } from "../../ui/Confirm";
 import { Glyphs } from "../../ui/Icon";
 import { ProblemBanner } from "./ProblemBanner";
@@ -18,7 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Starts the app, and shows its screens once the stored link is known. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
-  const stage = useValue(launch$);
+  const stage = useLaunchStage();
   const {
     theme: { colors },
     rt,

@@ -22,7 +22,3 @@ export function Denied({ title, reason }: { title: string; reason: string }): Re
     </Card>
   );
 }
-
-export function MicrophoneDenied(): ReactNode {
-  return <Denied title="Microphone access is off" reason="Dictating needs the microphone." />;
-}

@@ -35,7 +35,7 @@ export function useHeaderOptions(level: "tab" | "pushed"): NativeStackNavigation
     headerLeft: IS_WEB
       ? () => (
           <HeaderSlot>
-            <IconButton label="Back" icon="arrow-left" onPress={goBack} />
+            <IconButton label="Back" icon="arrow-left" takesDoubleTap onPress={goBack} />
           </HeaderSlot>
         )
       : undefined,

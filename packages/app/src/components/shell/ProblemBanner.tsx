@@ -1,8 +1,8 @@
-import { useValue } from "@legendapp/state/react";
 import { Fragment, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { StyleSheet } from "react-native-unistyles";
+import { useProblem } from "../../hooks/useProblem";
 import { problem$ } from "../../state/session/problems";
 import { Note } from "../../ui/Note";
 
@@ -11,7 +11,7 @@ const AboveSheets = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
 
 /** Stays over every screen until it is dismissed, so that a failed save cannot go unseen. */
 export function ProblemBanner(): ReactNode {
-  const problem = useValue(problem$);
+  const problem = useProblem();
   if (!problem) return null;
   return (
     <AboveSheets>

@@ -1,8 +1,5 @@
 /** The shapes that a phone service and its `.web` twin share, where no lower package states them. */
 
-/** Whether the microphone may be used. With `ask`, the system may put its question to the user. */
-export type MicrophoneAllowed = (ask: boolean) => Promise<boolean>;
-
 export interface EncodeJob {
   wavPath: string;
   /** Must not exist yet; its folder does. */

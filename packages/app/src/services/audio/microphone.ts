@@ -1,50 +1,42 @@
-import type { Capture, Microphone } from "@dictation/audio";
+import type { Microphone, MicrophoneListener } from "@dictation/audio";
 import {
   AudioModule,
   type AudioStream,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from "expo-audio";
-import { writableFileAt } from "../storage/dataFolder";
+import { Platform } from "react-native";
 import { noteCaptureEnded, noteCaptureStarted, prepareCapture } from "./audioSession";
-import type { MicrophoneAllowed } from "./contracts";
 
-/** Never calls `onLost`: expo-audio tells a stream of no call and no change of route. */
 export const microphone: Microphone = {
-  async capture(path: string, sampleRate: number): Promise<Capture> {
-    const { uri } = writableFileAt(path);
-    await prepareCapture();
+  blocksPlayback: Platform.OS === "ios",
+
+  async isAllowed(ask: boolean): Promise<boolean> {
+    if ((await getRecordingPermissionsAsync()).granted) return true;
+    // Only now, since on Android a request can pause the activity, which counts as the background.
+    return ask && (await requestRecordingPermissionsAsync()).granted;
+  },
+
+  open(sampleRate: number, listener: MicrophoneListener): () => void {
     const stream = new AudioModule.AudioStream({ sampleRate, channels: 1, encoding: "int16" });
-    try {
-      await stream.start();
-      await stream.startFileRecordingAsync({ uri, format: "wav" });
-      await noteCaptureStarted();
-    } catch (error) {
-      switchOff(stream);
-      throw error;
-    }
-    let stopped: Promise<void> | undefined;
-    return { stop: () => (stopped ??= finish(stream)) };
+    const buffers = stream.addListener("audioStreamBuffer", (buffer) =>
+      listener.onSamples(new Int16Array(buffer.data), buffer.sampleRate),
+    );
+    let isClosed = false;
+    const started = prepareCapture()
+      .then(() => stream.start())
+      .then(noteCaptureStarted)
+      .catch(() => isClosed || listener.onLost("failed"));
+    return () => {
+      isClosed = true;
+      buffers.remove();
+      noteCaptureEnded();
+      void started.then(() => switchOff(stream));
+    };
   },
 };
-
-export const microphoneAllowed: MicrophoneAllowed = async (ask) => {
-  if ((await getRecordingPermissionsAsync()).granted) return true;
-  // Only now, since on Android a request can pause the activity, which counts as the background.
-  return ask && (await requestRecordingPermissionsAsync()).granted;
-};
-
-async function finish(stream: AudioStream): Promise<void> {
-  try {
-    // `stop` would close the file too, but hide a failed write.
-    await stream.stopFileRecordingAsync();
-  } finally {
-    switchOff(stream);
-  }
-}
 
 function switchOff(stream: AudioStream): void {
   stream.stop();
   stream.release();
-  noteCaptureEnded();
 }

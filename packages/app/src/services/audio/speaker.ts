@@ -20,7 +20,7 @@ interface PlaybackWindow {
 }
 
 export const speaker: Speaker = {
-  async open(sampleRate: number, listener: SpeakerListener): Promise<SpeakerQueue> {
+  async open(sampleRate: number, _speed: number, listener: SpeakerListener): Promise<SpeakerQueue> {
     await preparePlayback();
     return new WindowQueue(sampleRate, listener);
   },

@@ -4,7 +4,7 @@ import type { Speaker } from "@dictation/audio";
 const LEAD_SECONDS = 0.03;
 
 export const speaker: Speaker = {
-  async open(sampleRate, listener) {
+  async open(sampleRate, _speed, listener) {
     const context = new AudioContext({ sampleRate });
     let firstFrame: number | null = null;
     let added = 0;

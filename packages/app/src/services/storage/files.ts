@@ -1,4 +1,4 @@
-import type { Disk } from "@dictation/storage";
+import type { Disk, GrowingFile } from "@dictation/storage";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { nativeModule } from "../device/nativeModule";
@@ -26,15 +26,16 @@ export const disk: Disk = {
   },
 
   async append(path: string, bytes: Uint8Array): Promise<void> {
+    const file = await disk.openToAppend(path);
+    await file.append(bytes).finally(file.close);
+  },
+
+  async openToAppend(path: string): Promise<GrowingFile> {
     const file = fileAt(path);
     if (!file.exists) file.create({ intermediates: true });
     // Not `file.write`: on iOS it appends with a call that a full disk turns into a crash.
     const handle = file.open(FileMode.Append);
-    try {
-      await handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
+    return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
 
   async list(path: string): Promise<string[]> {

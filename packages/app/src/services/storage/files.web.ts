@@ -13,6 +13,10 @@ export const disk: Disk = {
     return bytes.length;
   },
   append: (path, bytes) => opfs.append(path, bytes),
+  async openToAppend(path) {
+    await opfs.keepOpen(path);
+    return { append: (bytes) => opfs.append(path, bytes), close: () => opfs.close(path) };
+  },
   list: (folder) => opfs.list(folder),
   remove: (path) => opfs.remove(path),
   async sha256(path) {

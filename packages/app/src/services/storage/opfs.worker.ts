@@ -37,10 +37,26 @@ function inParent<T>(
   );
 }
 
-function withOpenFile<T>(path: string, create: boolean, job: (file: SyncHandle) => T): Promise<T> {
+/** The files that are being written in many steps. Reads share their handles. */
+const keptOpen = new Map<string, SyncHandle>();
+
+async function open(
+  parent: FileSystemDirectoryHandle,
+  name: string,
+  create: boolean,
+): Promise<SyncHandle> {
+  return ((await parent.getFileHandle(name, { create })) as FileHandle).createSyncAccessHandle();
+}
+
+async function withOpenFile<T>(
+  path: string,
+  create: boolean,
+  job: (file: SyncHandle) => T,
+): Promise<T> {
+  const kept = keptOpen.get(path);
+  if (kept) return job(kept);
   return inParent(path, create, async (parent, name) => {
-    const handle = (await parent.getFileHandle(name, { create })) as FileHandle;
-    const file = await handle.createSyncAccessHandle();
+    const file = await open(parent, name, create);
     try {
       return job(file);
     } finally {
@@ -60,7 +76,18 @@ const opfs = {
   file: (path: string): Promise<File> =>
     inParent(path, false, async (parent, name) => (await parent.getFileHandle(name)).getFile()),
 
-  size: (path: string): Promise<number> => opfs.file(path).then((file) => file.size, ifMissing(0)),
+  size: async (path: string): Promise<number> =>
+    keptOpen.get(path)?.getSize() ?? opfs.file(path).then((file) => file.size, ifMissing(0)),
+
+  keepOpen: (path: string): Promise<void> =>
+    inParent(path, true, async (parent, name) => {
+      keptOpen.set(path, await open(parent, name, true));
+    }),
+
+  async close(path: string): Promise<void> {
+    keptOpen.get(path)?.close();
+    keptOpen.delete(path);
+  },
 
   read: (path: string, at: number, length: number): Promise<Uint8Array> =>
     withOpenFile(path, false, (file) => {

@@ -1,5 +1,5 @@
 import type { DictationStore, Dictation } from "@dictation/delivery";
-import { openRevisions, type Revisions } from "@dictation/storage";
+import { openRevisions, storedFormat, type Revisions } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
 import { z } from "zod";
@@ -13,7 +13,7 @@ const BATCH_GAP_MS = 16;
 
 /** The office's text, and the author's own correction of it. */
 export type TextKind = "recognized" | "edited";
-const textSchema = z.object({ version: z.literal(1), text: z.string() });
+const textFormat = storedFormat(1, z.object({ text: z.string() }));
 
 /** One account's dictations in memory. A change shows only once it is saved. */
 export class Dictations implements DictationStore {
@@ -116,7 +116,7 @@ export class Dictations implements DictationStore {
   saveText(id: string, text: string, kind: TextKind = "recognized"): Promise<void> {
     return this.lock.acquire(id, async () => {
       const stored = await this.textOf(this.require(id).id, kind);
-      if (stored.found?.text !== text) await stored.save({ version: 1, text }).catch(failSave);
+      if (stored.found?.text !== text) await stored.save({ text }).catch(failSave);
     });
   }
 
@@ -128,8 +128,8 @@ export class Dictations implements DictationStore {
     return this.store.disk.remove(path);
   }
 
-  private textOf(id: string, kind: TextKind): Promise<Revisions<z.infer<typeof textSchema>>> {
-    return openRevisions(this.store.disk, `${this.folderOf(id)}/${kind}`, textSchema);
+  private textOf(id: string, kind: TextKind): Promise<Revisions<{ text: string }>> {
+    return openRevisions(this.store.disk, `${this.folderOf(id)}/${kind}`, textFormat);
   }
 
   private async load(shelf: Shelf, ids: string[]): Promise<void> {

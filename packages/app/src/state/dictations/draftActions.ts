@@ -1,12 +1,12 @@
 import type { Outbox } from "@dictation/delivery";
-import type { Recipient } from "@dictation/protocol";
+import type { Recipient, Template } from "@dictation/protocol";
 import AsyncLock from "async-lock";
 import { newId } from "../../services/device/ids";
 import type { Recordings } from "../recorder/recordings";
 import type { SavedSettings } from "../session/settings";
 import type { Dictations } from "./dictations";
 import type { DraftPhotos } from "./draftPhotos";
-import { emptyDraft, type DraftSource } from "./emptyDraft";
+import { emptyDraft, isBlank, type DraftSource } from "./emptyDraft";
 import { idsIn } from "./listOrder";
 
 interface AccountParts {
@@ -42,6 +42,20 @@ export class DraftActions {
     return photos.afterResizing(id, async () =>
       outbox.send(id, recipients, await recordings.freeze(id)),
     );
+  }
+
+  /** Discards the drafts that were left with no details and no audio, not even to undo. */
+  async discardBlank(templates: Template[]): Promise<void> {
+    const { dictations, recordings, photos } = this.parts;
+    const blank = dictations.all().filter((it) => isBlank(it, templates));
+    for (const { id } of blank) {
+      await photos.afterResizing(id, () =>
+        recordings.withDraft(id, async ({ history: { list, undo, redo }, hasNews }) => {
+          const isUnused = list.length + undo.length + redo.length === 0 && !hasNews;
+          if (isUnused && isBlank(dictations.require(id), templates)) await dictations.remove(id);
+        }),
+      );
+    }
   }
 
   delete(id: string): Promise<void> {

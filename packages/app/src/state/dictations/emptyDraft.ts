@@ -41,3 +41,22 @@ export function emptyDraft(
     updatedAt: now.toISOString(),
   };
 }
+
+/** Whether a dictation's draft holds nothing that a new one from its template would not. */
+export function isBlank(draft: Dictation, templates: Template[]): boolean {
+  if (draft.state !== "draft" || draft.kind === "memo" || draft.durationMs > 0) return false;
+  const template = templates.find(({ id }) => id === draft.templateId);
+  const fresh = emptyDraft(draft.id, template ?? "blank", draft.quality, new Date());
+  const choices = ["recipientId", "vocabulary", "recognize", "priority"] as const;
+  const typed = [
+    draft.titleTyped ? draft.title : "",
+    draft.instruction,
+    draft.barcode ?? "",
+    ...draft.fields.map(({ value }) => value),
+  ];
+  return (
+    choices.every((choice) => draft[choice] === fresh[choice]) &&
+    typed.every((text) => text.trim() === "") &&
+    draft.attachments.length === 0
+  );
+}

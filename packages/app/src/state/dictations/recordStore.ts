@@ -1,5 +1,5 @@
 import { dictationSchema, type Dictation } from "@dictation/delivery";
-import { openRevisions, parseJson, type Disk } from "@dictation/storage";
+import { openRevisions, storedFormat, type Disk, type Revisions } from "@dictation/storage";
 import { z } from "zod";
 import type { KeyValues } from "../../services/storage/contracts";
 import { emptyDraft } from "./emptyDraft";
@@ -7,7 +7,7 @@ import { emptyDraft } from "./emptyDraft";
 /** The key tells the few records that launch needs from the many that are already at the office. */
 export type Shelf = "open" | "delivered";
 
-const storedSchema = z.object({ version: z.literal(1), dictation: dictationSchema });
+const recordFormat = storedFormat(1, z.object({ dictation: dictationSchema }));
 
 /**
  * One account's records: a key each, and a copy in the dictation's own folder, because Android
@@ -42,14 +42,14 @@ export class RecordStore {
   /** Null for a record that is damaged or unreadable; `restore` brings it back. */
   async read(shelf: Shelf, id: string): Promise<Dictation | null> {
     const text = await this.keys.getItem(this.keyOf(shelf, id)).catch(() => null);
-    return parseJson(text ?? "", storedSchema)?.dictation ?? null;
+    return recordFormat.read(text ?? "").value?.dictation ?? null;
   }
 
   async write(dictation: Dictation): Promise<void> {
-    const stored = { version: 1, dictation } as const;
+    const stored = { dictation };
     await (await this.copiesOf(dictation.id)).save(stored);
     const shelf = dictation.serverId ? "delivered" : "open";
-    await this.keys.setItem(this.keyOf(shelf, dictation.id), JSON.stringify(stored));
+    await this.keys.setItem(this.keyOf(shelf, dictation.id), recordFormat.write(stored));
     if (shelf === "delivered") await this.keys.removeItem(this.keyOf("open", dictation.id));
   }
 
@@ -85,8 +85,8 @@ export class RecordStore {
     return draft;
   }
 
-  private copiesOf(id: string): ReturnType<typeof openRevisions<z.infer<typeof storedSchema>>> {
-    return openRevisions(this.disk, `${this.folderOf(id)}/record`, storedSchema);
+  private copiesOf(id: string): Promise<Revisions<{ dictation: Dictation }>> {
+    return openRevisions(this.disk, `${this.folderOf(id)}/record`, recordFormat);
   }
 
   private keyOf(shelf: Shelf, id: string): string {

@@ -1,6 +1,6 @@
-/** From edit list to the file that the office gets. Only what the list holds is rendered. */
+/** From the frozen edit list to the file that the office gets. Only what that list holds is rendered. */
 
-import { RESERVE_BYTES, byteOffsetOf, inspectM4a, renderWav } from "@dictation/audio";
+import { byteOffsetOf, frozenAudio, inspectM4a, renderWav } from "@dictation/audio";
 import type { PrepareAudio } from "@dictation/delivery";
 import { usableCodecs, messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
 import { SCRATCH_FOLDER } from "@dictation/storage";
@@ -15,19 +15,20 @@ const NO_ROOM =
   "There is not enough free storage to prepare this dictation. Free some, then retry.";
 
 export function audioPreparer(dictations: Dictations, recordings: Recordings): PrepareAudio {
-  return ({ id, quality }, { codecs, signal, onProgress }) =>
-    recordings.withRecording(id, async ({ place, history, length }) => {
-      const { bitrate } = AUDIO_FORMATS[quality];
-      const seconds = length / place.sampleRate;
+  return (dictation, { codecs, signal, onProgress }) =>
+    recordings.withRecording(dictation.id, async (recording) => {
+      const { id, quality } = dictation;
+      const audio = await frozenAudio(recording, dictation);
+      const { bitrate, sampleRate } = AUDIO_FORMATS[quality];
+      const seconds = audio.envelope.length / sampleRate;
       const wavPath = `${SCRATCH_FOLDER}/${id}.wav`;
       const path = `${dictations.folderOf(id)}/audio.m4a`;
-      const lacksRoom = async (): Promise<boolean> =>
-        (await disk.freeBytes()) < byteOffsetOf(length) + (seconds * bitrate) / 8 + RESERVE_BYTES;
+      const neededBytes = byteOffsetOf(audio.envelope.length) + (seconds * bitrate) / 8;
 
       await Promise.all([disk.remove(path), disk.remove(wavPath)]);
-      if (await lacksRoom()) throw new Error(NO_ROOM);
+      if (!(await recordings.makeRoom(neededBytes))) throw new Error(NO_ROOM);
       try {
-        await renderWav(place, history.list, wavPath, {
+        await renderWav(audio, wavPath, {
           signal,
           onProgress: (fraction) => onProgress(fraction * RENDER_SHARE),
         });
@@ -39,9 +40,10 @@ export function audioPreparer(dictations: Dictations, recordings: Recordings): P
           throw new Error("The encoder did not write AAC.");
         return { path, codec, sizeBytes: await disk.size(path), sha256: await disk.sha256(path) };
       } catch (cause) {
-        await disk.remove(path);
+        await Promise.all([disk.remove(path), disk.remove(wavPath)]);
+        const lacksRoom = (await disk.freeBytes()) < neededBytes;
         throw new Error(
-          (await lacksRoom()) ? NO_ROOM : `The audio could not be prepared. ${messageOf(cause)}`,
+          lacksRoom ? NO_ROOM : `The audio could not be prepared. ${messageOf(cause)}`,
           { cause },
         );
       } finally {

@@ -10,6 +10,9 @@ import {
 } from "@dictation/delivery";
 import { observable, observe, type Observable } from "@legendapp/state";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import { microphone } from "../../services/audio/microphone";
+import { speaker } from "../../services/audio/speaker";
+import { playCue } from "../../services/device/haptics";
 import { disk } from "../../services/storage/files";
 import { keyValues } from "../../services/storage/keyValues";
 import { counted } from "../../ui/format";
@@ -58,7 +61,12 @@ export async function openAccount({
   );
   const settings = savedSettings();
   await Promise.all([settings.load(), dictations.loadOpen()]);
-  const recordings = new Recordings(dictations, settings);
+  const recordings = new Recordings(dictations, settings, {
+    disk,
+    microphone,
+    speaker,
+    onCue: playCue,
+  });
   const photos = new DraftPhotos(dictations);
   const deviceNow = (): DeviceState => currentDeviceState(settings.get().wifiOnly);
   const recoverDrafts = (): Promise<void> =>

@@ -6,7 +6,8 @@ import { watchDeviceState } from "./deviceState";
 import { currentAccount, link, refreshPairing, resumeLink } from "./link";
 import { reportProblem } from "./problems";
 
-export const launch$ = observable<"due" | "loading" | "otherTab" | "ready" | "failed">("due");
+export type LaunchStage = "due" | "loading" | "otherTab" | "ready" | "failed";
+export const launch$ = observable<LaunchStage>("due");
 
 /** Runs once. Android may mount the app again in the same process. */
 export async function launch(): Promise<void> {

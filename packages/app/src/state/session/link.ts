@@ -31,7 +31,7 @@ const linkSchema = z.object({
   pairing: pairReplySchema.nullable(),
   linkedAt: timestampSchema.nullable(),
 });
-type Link = z.infer<typeof linkSchema>;
+export type Link = z.infer<typeof linkSchema>;
 
 export const link = savedValue<Link>("link", linkSchema, {
   step: "address",

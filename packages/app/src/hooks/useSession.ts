@@ -1,0 +1,25 @@
+import { useValue } from "@legendapp/state/react";
+import type { Account } from "../state/session/account";
+import { foreground$ } from "../state/session/deviceState";
+import { launch$, type LaunchStage } from "../state/session/launch";
+import { currentAccount, link, linkProblem$, type Link } from "../state/session/link";
+
+export function useLaunchStage(): LaunchStage {
+  return useValue(launch$);
+}
+
+export function useLink(): Link {
+  return useValue(link.get);
+}
+
+export function useLinkProblem(): string | null {
+  return useValue(linkProblem$);
+}
+
+export function useOpenAccount(): Account | null {
+  return useValue(currentAccount);
+}
+
+export function useIsForeground(): boolean {
+  return useValue(foreground$);
+}

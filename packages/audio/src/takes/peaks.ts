@@ -1,0 +1,74 @@
+/**
+ * The peaks of every take, cached in one file. A take's number is the place where its peaks begin,
+ * so an hour of a thousand takes opens with one read.
+ */
+
+import { readWhole, type Disk } from "@dictation/storage";
+import { BYTES_PER_PEAK, SILENT_PEAK } from "../waveform/measure";
+import { appendFrom, type RecordingPlace } from "./takeFiles";
+
+/** Count it up when `measure` changes, and all takes are scanned again. */
+const CACHE_VERSION = 2;
+
+export class Peaks {
+  count: number;
+  /** Whether the file holds bytes that no longer count. It can only grow, so it is written anew. */
+  private isFileStale: boolean;
+  private saving: Promise<void> | null = null;
+
+  private constructor(
+    private readonly disk: Disk,
+    private readonly path: string,
+    private bytes: Uint8Array,
+  ) {
+    const damageAt = bytes.indexOf(0);
+    this.isFileStale = damageAt >= 0;
+    this.count = Math.floor((this.isFileStale ? damageAt : bytes.length) / BYTES_PER_PEAK);
+  }
+
+  static async load({ disk, folder }: RecordingPlace): Promise<Peaks> {
+    const path = `${folder}/peaks-${CACHE_VERSION}`;
+    return new Peaks(disk, path, await readWhole(disk, path));
+  }
+
+  at(index: number, byte: number = 0): number {
+    return index < this.count ? this.bytes[index * BYTES_PER_PEAK + byte]! : SILENT_PEAK;
+  }
+
+  /** A view of the bytes of the peaks from `from` up to `to`. */
+  between(from: number, to: number): Uint8Array {
+    return this.bytes.subarray(from * BYTES_PER_PEAK, Math.min(to, this.count) * BYTES_PER_PEAK);
+  }
+
+  add(measured: Uint8Array): void {
+    const at = this.count * BYTES_PER_PEAK;
+    this.endAt(this.count + measured.length / BYTES_PER_PEAK);
+    this.bytes.set(measured, at);
+  }
+
+  /** Drops the peaks from `count` on, or fills up to there with silence. */
+  endAt(count: number): void {
+    const size = count * BYTES_PER_PEAK;
+    if (size > this.bytes.length) {
+      const larger = new Uint8Array(size * 2);
+      larger.set(this.bytes);
+      this.bytes = larger;
+    }
+    this.bytes.fill(SILENT_PEAK, this.count * BYTES_PER_PEAK, size);
+    this.isFileStale ||= count < this.count;
+    this.count = count;
+  }
+
+  /** Never rejects: what does not reach the file is scanned again at the next opening. */
+  save(): Promise<void> {
+    return (this.saving ??= this.write()
+      .catch(() => void (this.isFileStale = true))
+      .finally(() => (this.saving = null)));
+  }
+
+  private async write(): Promise<void> {
+    if (this.isFileStale) await this.disk.remove(this.path);
+    this.isFileStale = false;
+    await appendFrom(this.disk, this.path, 0, this.between(0, this.count));
+  }
+}
