@@ -1,12 +1,16 @@
-/** Finds a Chromium for the browser tests and the benchmarks. */
+/** The Chromium of the browser tests and the benchmarks. */
 
+import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
+import { createRequire } from "node:module";
 import { chromium } from "@playwright/test";
+import { findProgram, installDebianPackage, isRootOnDebian } from "./programs";
 
-const PROGRAMS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
-const USUAL_PLACES = [
-  "/usr/bin/chromium",
+const CANDIDATES = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "google-chrome-stable",
   "/opt/google/chrome/chrome",
   "/Applications/Chromium.app/Contents/MacOS/Chromium",
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
@@ -14,12 +18,16 @@ const USUAL_PLACES = [
 ];
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH names ${CHROMIUM_PATH}, which does not exist.`);
-  }
-  const folders = PATH.split(delimiter).filter(Boolean);
-  const onPath = PROGRAMS.flatMap((program) => folders.map((folder) => join(folder, program)));
-  return [...onPath, ...USUAL_PLACES, chromium.executablePath()].find((path) => existsSync(path));
+  const { CHROMIUM_PATH } = process.env;
+  if (!CHROMIUM_PATH) return findProgram(...CANDIDATES, chromium.executablePath());
+  if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
+  throw new Error(`CHROMIUM_PATH names ${CHROMIUM_PATH}, which does not exist.`);
+}
+
+export function provideChromium(): void {
+  if (findChromium()) return;
+  console.log("No Chromium found, so one is being installed. CHROMIUM_PATH can name your own.");
+  if (isRootOnDebian()) return installDebianPackage("chromium");
+  const playwright = createRequire(import.meta.url).resolve("@playwright/test/cli");
+  execFileSync(process.execPath, [playwright, "install", "chromium"], { stdio: "inherit" });
 }
