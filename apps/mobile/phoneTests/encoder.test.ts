@@ -43,5 +43,5 @@ test("a build without the native module says how to make one with it", async () 
     "../../../packages/app/src/services/device/nativeModule",
   );
   jest.dontMock("expo");
-  expect(nativeModule).toThrow("expo run:ios");
+  expect(nativeModule).toThrow("npm run ios");
 });

@@ -9,6 +9,7 @@ import {
   type NetworkState,
 } from "expo-network";
 import { AppState } from "react-native";
+import { mayUseMobileData, watchMobileData } from "../../services/device/mobileData";
 import { reportProblem } from "./problems";
 
 const connection$ = observable<Connection>("offline");
@@ -23,9 +24,17 @@ export function currentDeviceState(wifiOnly: boolean): DeviceState {
 }
 
 export function watchDeviceState(): void {
-  const recheck = (): void => void getNetworkStateAsync().then(noteNetwork, reportProblem);
+  let network: NetworkState = { type: NetworkStateType.NONE };
+  const noteNetwork = (latest: NetworkState): void => {
+    network = latest;
+    connection$.set(connectionOf(network));
+  };
+  const recheck = (): void => void getNetworkStateAsync().then(noteNetwork).catch(reportProblem);
   addNetworkStateListener(noteNetwork);
+  watchMobileData(() => noteNetwork(network));
   AppState.addEventListener("change", (state) => {
+    // The network may have changed while the app slept, and the foreground starts uploads at once.
+    noteNetwork(network);
     // iOS is "inactive" under a banner or Control Center, where the microphone runs on.
     foreground$.set(state !== "background");
     if (state === "active") recheck();
@@ -34,7 +43,7 @@ export function watchDeviceState(): void {
 }
 
 /** `isInternetReachable` is no guide: it is false on an office network that is closed to the internet. */
-function noteNetwork({ type }: NetworkState): void {
-  if (type === NetworkStateType.NONE) connection$.set("offline");
-  else connection$.set(type === NetworkStateType.CELLULAR ? "cellular" : "other");
+function connectionOf({ type }: NetworkState): Connection {
+  if (type === NetworkStateType.NONE) return "offline";
+  return type === NetworkStateType.CELLULAR || mayUseMobileData() ? "cellular" : "other";
 }
