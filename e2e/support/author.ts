@@ -7,6 +7,8 @@ import { DECODE_RATE, piecesIn } from "./media";
 
 /** Uses the app by the names that a screen reader would say. */
 export class Author {
+  private lastPress = { x: 0, y: 0, time: 0 };
+
   constructor(readonly device: Device) {}
 
   get page(): Page {
@@ -29,7 +31,7 @@ export class Author {
   }
 
   async tap(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.button(name).click();
+    for (const name of names) await this.press(this.button(name));
   }
 
   async tab(name: string): Promise<void> {
@@ -37,11 +39,22 @@ export class Author {
   }
 
   async choose(name: string): Promise<void> {
-    await this.page.getByRole("radio", { name }).click();
+    await this.press(this.page.getByRole("radio", { name }));
   }
 
   async confirm(name: string): Promise<void> {
-    await this.page.getByRole("dialog").getByRole("button", { name }).click();
+    await this.press(this.page.getByRole("dialog").getByRole("button", { name }));
+  }
+
+  /** Like a person, it takes a moment to see a new control where the last tap was. */
+  private async press(control: Locator): Promise<void> {
+    const { x, y, width, height } = (await control.filter({ visible: true }).boundingBox())!;
+    const point = { x: x + width / 2, y: y + height / 2 };
+    const last = this.lastPress;
+    if (Math.hypot(point.x - last.x, point.y - last.y) < 40)
+      await this.page.waitForTimeout(Math.max(0, last.time + 400 - Date.now()));
+    await control.click();
+    this.lastPress = { ...point, time: Date.now() };
   }
 
   async fillSignIn(page: Page, userName: string): Promise<void> {
@@ -137,8 +150,12 @@ export class Author {
     return this.device.office.stored();
   }
 
+  async piecesOf(stored: StoredDictation): Promise<number[][]> {
+    return piecesIn(await this.samplesOf(stored));
+  }
+
   /** Decodes the file that the office stored. */
-  async piecesOf({ folder }: StoredDictation): Promise<number[][]> {
+  async samplesOf({ folder }: StoredDictation): Promise<number[]> {
     const bytes = [...(await readFile(join(folder, "audio.m4a")))];
     const samples = await this.page.evaluate(
       async ([file, rate]) => {
@@ -149,6 +166,6 @@ export class Author {
       },
       [bytes, DECODE_RATE] as const,
     );
-    return piecesIn(samples.split(",").map(Number));
+    return samples.split(",").map(Number);
   }
 }

@@ -1,7 +1,7 @@
 /** Makes and reads recordings without a microphone or a speaker. */
 
 import { bytesOf, wavHeader, type Recording } from "../src";
-import type { Placement } from "../src/edit/editList";
+import { lengthOf, type Placement } from "../src/edit/editList";
 import { assemble } from "../src/playback/assemble";
 import { takePath } from "../src/takes/takeFiles";
 
@@ -20,8 +20,8 @@ export async function addTake(
 }
 
 /** As spoken, before levelling. */
-export async function samplesOf(recording: Recording) {
-  const samples = new Int16Array(recording.length);
-  await assemble(recording.place, recording.history.list, 0, samples);
+export async function samplesOf(recording: Recording, list = recording.history.list) {
+  const samples = new Int16Array(lengthOf(list));
+  await assemble(recording.place, list, 0, samples);
   return samples;
 }

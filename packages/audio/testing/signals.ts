@@ -41,3 +41,11 @@ export function firstDifference(actual: Int16Array, parts: Int16Array[], ramp: n
   }
   return null;
 }
+
+/** Speech and a quiet room in turn, for that many seconds each. */
+export function speechAndPauses(sampleRate: number, ...seconds: number[]) {
+  const random = seededRandom(seconds.length);
+  return joined(
+    ...seconds.map((it, i) => noise(Math.round(it * sampleRate), random, i % 2 ? 40 : 12_000)),
+  );
+}

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { RATE, dictaphone, wait } from "../../testing/dictaphone";
-import { noise, seededRandom } from "../../testing/signals";
+import { noise, seededRandom, speechAndPauses } from "../../testing/signals";
 
 test.each([
   ["a call", (it) => it.microphone.lose("interrupted"), "microphoneInterrupted"],
@@ -55,6 +55,27 @@ describe("a microphone that delivers exact zeros", () => {
     await wait(2);
     await it.tap("pause");
     await it.expectAudio(...expected);
+  });
+
+  test("for 6 s, as a noise gate does, stays one take, and the warning goes with them", async () => {
+    const it = await dictaphone();
+    it.microphone.source = (length, from) =>
+      from >= 4 * RATE && from < 10 * RATE
+        ? new Int16Array(length)
+        : noise(length, it.microphone.random);
+    await it.tap("record");
+    await wait(13.95);
+    expect(it.view).toMatchObject({ phase: "recording", notice: null });
+    await it.tap("pause");
+    expect(it.recording.history.list).toEqual([{ take: 0, start: 0, length: 14 * RATE }]);
+  });
+
+  test("from the start still gives the cue that its wearer waits for", async () => {
+    const it = await dictaphone();
+    it.microphone.source = (length) => new Int16Array(length);
+    await it.tap("record");
+    await wait(0.6);
+    expect(it.onCue.mock.calls).toEqual([["started"]]);
   });
 
   test("is not what a quiet room is taken for", async () => {
@@ -127,6 +148,27 @@ describe("push-to-talk", () => {
     expect(samplesAtCue).toEqual({ started: 0.1 * RATE, stopped: RATE });
   });
 });
+
+test.each([
+  ["a covered microphone", speechAndPauses(RATE, 0, 9), "noSpeech"],
+  ["a late start", speechAndPauses(RATE, 0, 4, 5), null],
+  ["a pause for thought", speechAndPauses(RATE, 1, 8), null],
+  [
+    "a voice that clips",
+    speechAndPauses(RATE, 9).map((it) => Math.max(-32_768, Math.min(32_767, 8 * it))),
+    "clipping",
+  ],
+])(
+  "the take goes on through %s, with one buzz if the author should know",
+  async (_, said, notice) => {
+    const it = await dictaphone();
+    it.microphone.source = (length, from) => said.slice(from, from + length);
+    await it.tap("record");
+    await wait(8);
+    expect(it.view).toMatchObject({ phase: "recording", notice });
+    expect(it.onCue.mock.calls.flat()).toEqual(notice ? ["started", "warning"] : ["started"]);
+  },
+);
 
 describe("a full disk", () => {
   test("ends the take while there is still room to save it, and refuses the next", async () => {

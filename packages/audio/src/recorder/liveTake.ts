@@ -11,6 +11,7 @@ import type { HeardBuffer } from "./microphoneLine";
 export class LiveTake {
   readonly room: number;
   private file: GrowingFile | null = null;
+  private written = 0;
 
   private constructor(
     private readonly recording: Recording,
@@ -53,8 +54,10 @@ export class LiveTake {
         await this.file.append(wavHeader(sampleRate));
       }
       await this.file.append(bytesOf(samples));
+      this.written += samples.length;
     }
-    if (buffers.length > 0) await this.follower.catchUp(false);
+    if (buffers.length > 0 && (await this.follower.catchUp(false)) < this.written)
+      throw new Error("The take's file does not grow.");
   }
 
   /**

@@ -3,7 +3,7 @@ import { REACTION_SECONDS, phraseHeard } from "./phrases";
 import type { Operation, RecorderContext } from "./recorderContext";
 import { startWatchdog } from "./watchdog";
 
-const STANDSTILL_MS = 3000;
+const STANDSTILL_MS = 2900;
 
 export interface WatchedPlayback {
   playback: Playback;

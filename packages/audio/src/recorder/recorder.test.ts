@@ -128,6 +128,21 @@ describe("rewind and forward", () => {
     expect(it.view).toMatchObject({ phase: "idle", cursor });
   });
 
+  test("letting go returns to what was seen 0.4 s before, unless the wind has reached an end", async () => {
+    const it = await dictaphone({ seconds: 120 });
+    await it.tap("hold", { direction: -1 });
+    await wait(2);
+    const seen = it.view.cursor;
+    await wait(0.4);
+    await it.tap("release");
+    expect(Math.abs(it.view.cursor - seen)).toBeLessThan(RATE);
+
+    await it.tap("hold", { direction: -1 });
+    while (it.view.cursor > 0) await wait(0.05);
+    await it.tap("release");
+    expect(it.view.cursor).toBe(0);
+  });
+
   test("during playback it keeps playing", async () => {
     const it = await dictaphone({ seconds: 20 });
     await it.seek(6);
@@ -153,6 +168,23 @@ describe("rewind and forward", () => {
     expect(it.view).toMatchObject({ phase: "idle", cursor: 3 * RATE });
     await it.expectAudio(it.microphone.heard(0));
   });
+});
+
+test("the mode that is already chosen leaves a take running; any key that ends one gives the cue", async () => {
+  const it = await dictaphone();
+  for (const [type, more] of [
+    ["mode", { mode: "overwrite" }],
+    ["mark", { edge: "start" }],
+    ["jump", { direction: 1 }],
+    ["undo"],
+  ]) {
+    await it.tap("record");
+    await wait(1);
+    await it.tap("mode", { mode: it.view.mode });
+    expect([it.view.phase, it.onCue.mock.lastCall]).toEqual(["recording", ["started"]]);
+    await it.tap(type, more);
+    expect([it.view.phase, it.onCue.mock.lastCall]).toEqual(["idle", ["stopped"]]);
+  }
 });
 
 describe("playback", () => {

@@ -133,16 +133,16 @@ class TakeOperation implements Operation {
     const from = isCheckDue ? phraseSpoken(envelope, take.range)?.from : context.view.phrase?.from;
     const { to } = take.range;
     context.show({ cursor: to, envelope, phrase: from === undefined ? null : { from, to } });
-    if (isCheckDue) {
-      this.voiceCheckedAt = take.length;
-      this.warnings.update(envelope);
-    }
 
     const isLive =
       take.trailingZeros < take.length || take.length >= CUE_IN_ZEROS_SECONDS * sampleRate;
     if (isLive && context.view.phase === "starting") {
       context.show({ phase: "recording", isMicrophoneDenied: false });
       context.options.onCue("started");
+    }
+    if (isCheckDue) {
+      this.voiceCheckedAt = take.length;
+      this.warnings.update(envelope);
     }
   }
 

@@ -4,7 +4,8 @@ import type { Disk } from "@dictation/storage";
 import { startWatchdog } from "./watchdog";
 
 /** Ending a take makes several calls, and on a dead disk they must not each wait in full. */
-const PATIENCE_WHILE_STALLED_MS = 100;
+const PATIENCE_AFTER_STALL_MS = 100;
+const IMPATIENT_FOR_MS = 1000;
 
 export class DiskStalledError extends Error {
   constructor() {
@@ -13,20 +14,16 @@ export class DiskStalledError extends Error {
 }
 
 export function watchedDisk(disk: Disk, patienceMs: () => number): Disk {
-  let isStalled = false;
+  let stalledAt = -Infinity;
 
   function watch<T>(call: Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
-      const watchdog = startWatchdog(isStalled ? PATIENCE_WHILE_STALLED_MS : patienceMs(), () => {
-        isStalled = true;
+      const isImpatient = performance.now() - stalledAt < IMPATIENT_FOR_MS;
+      const watchdog = startWatchdog(isImpatient ? PATIENCE_AFTER_STALL_MS : patienceMs(), () => {
+        stalledAt = performance.now();
         reject(new DiskStalledError());
       });
-      call
-        .finally(() => {
-          isStalled = false;
-          watchdog.stop();
-        })
-        .then(resolve, reject);
+      call.finally(watchdog.stop).then(resolve, reject);
     });
   }
 

@@ -39,16 +39,21 @@ test.each([16_000, 44_100])(
       const choice = random();
       if (choice < 0.4) {
         const mode = choice < 0.25 ? "insert" : "overwrite";
-        await addTake(recording, { mode, at }, tape.subarray(tapeUsed, tapeUsed + length));
+        const replaces = choice < 0.1 ? upTo(Math.min(model.length - at, 2 * length)) : 0;
+        await addTake(
+          recording,
+          { mode, at, replaces },
+          tape.subarray(tapeUsed, tapeUsed + length),
+        );
         modelEdit(
           at,
-          mode === "insert" ? 0 : length,
+          mode === "insert" ? replaces : length,
           Array.from({ length }, (_, i) => tapeUsed + i),
         );
         tapeUsed += length + 1;
       } else if (choice < 0.65) {
         const range = choice < 0.41 ? { from: 0, to: model.length } : { from: at, to: at + length };
-        await recording.change(edit(recording.history, removal(range), at).history);
+        await recording.change(edit(recording.history, removal(range), at, sampleRate).history);
         modelEdit(range.from, range.to - range.from, []);
       } else if (choice < 0.8 && past.length > 0) {
         await recording.change(undo(recording.history).history);
@@ -94,8 +99,8 @@ test.each([null, 48_000])(
       return remove.call(it.disk, path);
     };
 
-    /** `takeAt` is given for an action that records there. */
-    async function survives(action, takeAt) {
+    /** `takeAt` is given for an action that records there, and `tailAt` unless it overwrites. */
+    async function survives(action, takeAt, tailAt) {
       const before = await samplesOf(it.recording);
       kills = [];
       await action();
@@ -111,7 +116,7 @@ test.each([null, 48_000])(
           expect(isAfter || takeAt === undefined || shown === takeAt).toBe(true);
           continue;
         }
-        const tail = before.subarray(it.view.mode === "insert" ? takeAt : end);
+        const tail = before.subarray(tailAt ?? end);
         expect(end).toBeGreaterThanOrEqual(shown);
         expect(
           firstDifference(found.subarray(0, end - 80), [after.subarray(0, end - 80)], 0),
@@ -123,7 +128,10 @@ test.each([null, 48_000])(
     }
 
     await it.seek(1);
-    await survives(() => it.speak(1.3), RATE);
+    await survives(() => it.speak(1.3), RATE, RATE);
+    await it.mark(2, 2.75);
+    await it.tap("sayAgain");
+    await survives(() => it.speak(0.5), 2 * RATE, 2.75 * RATE);
     await it.tap("mode", { mode: "overwrite" });
     await it.seek(0.25);
     await survives(() => it.speak(0.5), 0.25 * RATE);

@@ -23,7 +23,7 @@ const savedSchema = z.object({
   nextTake: countSchema,
   /** Where take `nextTake` goes, noted before its first sample is written. */
   pending: placementSchema.nullable(),
-  /** Each ended in sound, so one that now ends in zeros is damaged. */
+  /** No list refers to the zeros at the end of one of these, unless damage put them there. */
   recentTakes: editListSchema.default([]),
   // These three last until the author has seen them in the recorder.
   recoveredTo: countSchema.nullable(),
@@ -56,18 +56,19 @@ export function roomFor(
 /** Places the first `length` samples of a take. With none, the list stays as it is. */
 export function withTake(
   saved: SavedRecording,
-  { take, peaksEnd, place }: TakeFollower,
+  follower: TakeFollower,
   placement: Placement,
   length: number,
 ): SavedRecording {
-  const closed = { ...saved, nextTake: peaksEnd + 1, pending: null };
-  if (length === 0) return closed;
-  const splice = takeSplice(placement, take, length);
-  return {
-    ...closed,
-    history: edit(saved.history, splice, placement.at, place.sampleRate).history,
-    recentTakes: saved.recentTakes.concat(splice.segments).slice(-RECENT_TAKES),
-  };
+  const { take, peaksEnd, place } = follower;
+  const recentTakes = [...saved.recentTakes, { take, start: 0, length: follower.length }].slice(
+    -RECENT_TAKES,
+  );
+  const { history } =
+    length > 0
+      ? edit(saved.history, takeSplice(placement, take, length), placement.at, place.sampleRate)
+      : saved;
+  return { ...saved, history, recentTakes, nextTake: peaksEnd + 1, pending: null };
 }
 
 /** The takes that the list or its history refers to. */

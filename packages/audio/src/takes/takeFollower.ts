@@ -32,15 +32,19 @@ export class TakeFollower {
     return this.take + Math.ceil(this.length / this.samplesPerPeak);
   }
 
-  /** `complete` says that the file has stopped growing, so its last few samples count too. */
-  async catchUp(complete: boolean): Promise<void> {
+  /**
+   * Returns how many samples the captured file holds. `complete` says that it has stopped growing,
+   * so its last few count too.
+   */
+  async catchUp(complete: boolean): Promise<number> {
     const captured = await takeLength(this.place, this.captured);
-    if (captured === 0) return;
+    if (captured === 0) return 0;
     if (!this.headerRead) await this.readHeader();
     const onDisk = this.resampler
       ? await this.convert(this.resampler, captured, complete)
       : captured;
     await this.scanTo(complete ? onDisk : onDisk - (onDisk % this.samplesPerPeak));
+    return captured;
   }
 
   /** Where the exact zeros at the take's end begin, going by its peaks. */
