@@ -1,22 +1,27 @@
-import { useRef, useState } from "react";
-import { reportProblem } from "../state/session/problems";
+import { useEffect, useId, useRef, useState } from "react";
+import { clearProblem, reportOutcome, type Cause } from "../state/session/problems";
 
-/** For a button that starts slow work. Taps while it runs are ignored, and a failure is shown. */
-export function useTask(): [busy: boolean, run: (task: () => Promise<unknown>) => void] {
+/**
+ * For a button that starts slow work. Taps while it runs are ignored, and a failure is shown until
+ * the work succeeds. Unless it has a wider `cause`, the failure also leaves with the button.
+ */
+export function useTask(
+  cause?: Cause,
+): [busy: boolean, run: (task: () => Promise<unknown>) => void] {
   const [busy, setBusy] = useState(false);
   // A second tap can come before the render that disables the button.
   const running = useRef(false);
+  const own: Cause = `task ${useId()}`;
+  useEffect(() => () => clearProblem(own), [own]);
 
   function run(task: () => Promise<unknown>): void {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    void task()
-      .catch(reportProblem)
-      .finally(() => {
-        running.current = false;
-        setBusy(false);
-      });
+    void reportOutcome(cause ?? own, task()).then(() => {
+      running.current = false;
+      setBusy(false);
+    });
   }
 
   return [busy, run];

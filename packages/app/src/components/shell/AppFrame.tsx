@@ -11,7 +11,6 @@ import { isSignInPopup } from "../../services/office/signInPage";
 import { launch } from "../../state/session/launch";
 import { ConfirmHost } from "../../ui/Confirm";
 import { Glyphs } from "../../ui/Icon";
-import { ProblemBanner } from "./ProblemBanner";
 import { Welcome } from "./Welcome";
 
 void SplashScreen.preventAutoHideAsync();
@@ -62,7 +61,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
                 text="Nothing was changed. Close the app and open it again."
               />
             )}
-            <ProblemBanner />
           </View>
         </View>
         <ConfirmHost />

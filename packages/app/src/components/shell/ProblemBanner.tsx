@@ -1,32 +1,51 @@
-import { Fragment, type ReactNode } from "react";
-import { Platform, View } from "react-native";
-import { FullWindowOverlay } from "react-native-screens";
+import { useIsFocused } from "expo-router";
+import { HeaderHeightContext } from "expo-router/react-navigation";
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { Platform, View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useProblem } from "../../hooks/useProblem";
-import { problem$ } from "../../state/session/problems";
+import { dismissProblem } from "../../state/session/problems";
 import { Note } from "../../ui/Note";
 
-/** iOS shows a sheet above all the app's own views. */
-const AboveSheets = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
-
-/** Stays over every screen until it is dismissed, so that a failed save cannot go unseen. */
-export function ProblemBanner(): ReactNode {
+/** Every screen has a place for it in its layout, so it is always seen and covers nothing. */
+export function ProblemBanner({ style }: Pick<ViewProps, "style">): ReactNode {
   const problem = useProblem();
-  if (!problem) return null;
+  const isFocused = useIsFocused();
+  if (!problem || !isFocused) return null;
   return (
-    <AboveSheets>
-      <View style={styles.banner}>
-        <Note tone="error" text={problem} onDismiss={() => problem$.set(null)} />
-      </View>
-    </AboveSheets>
+    <View testID="problem" style={style}>
+      <Note tone="error" text={problem} onDismiss={dismissProblem} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  banner: {
-    position: "absolute",
-    top: theme.space.sm + runtime.insets.top,
-    left: theme.space.sm,
-    right: theme.space.sm,
-  },
+interface ScreenProps extends PropsWithChildren {
+  options: { headerLargeTitleEnabled?: boolean };
+}
+
+/** A stack's `screenLayout`, which puts the banner between the header and the screen. */
+export function withProblemBanner(screen: ScreenProps): ReactElement {
+  return <UnderBanner {...screen} />;
+}
+
+function UnderBanner({ options, children }: ScreenProps): ReactNode {
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const liesUnderHeader = Platform.OS === "ios" && options.headerLargeTitleEnabled;
+  return (
+    <View style={styles.frame}>
+      <View style={styles.screen}>{children}</View>
+      <ProblemBanner style={styles.banner(liesUnderHeader ? headerHeight : 0)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // Reversed, because a large title on iOS follows only a list that is its screen's first view.
+  frame: { flex: 1, flexDirection: "column-reverse" },
+  screen: { flex: 1 },
+  banner: (marginTop: number) => ({
+    marginTop,
+    marginBottom: theme.space.xs,
+    marginHorizontal: theme.space.lg,
+  }),
 }));

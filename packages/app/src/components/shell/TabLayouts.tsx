@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useHeaderOptions } from "./Header";
+import { withProblemBanner } from "./ProblemBanner";
 
 // Metro picks a `.web` twin for a relative import only, not for one through the package's exports.
 export { TabBar } from "./TabBar";
@@ -11,5 +12,7 @@ export function tabStack(title: string): () => ReactNode {
 }
 
 function TabStack({ title }: { title: string }): ReactNode {
-  return <Stack screenOptions={{ ...useHeaderOptions("tab"), title }} />;
+  return (
+    <Stack screenOptions={{ ...useHeaderOptions("tab"), title }} screenLayout={withProblemBanner} />
+  );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "../../ui/Icon";
 import { Page } from "../../ui/Page";
 import { Txt } from "../../ui/Txt";
+import { ProblemBanner } from "./ProblemBanner";
 
 /** The frame of the screens that stand outside an account. */
 export function Welcome({
@@ -25,7 +26,10 @@ export function Welcome({
             {text}
           </Txt>
         </View>
-        <View style={styles.form}>{children}</View>
+        <View style={styles.form}>
+          <ProblemBanner />
+          {children}
+        </View>
       </Page>
     </View>
   );
