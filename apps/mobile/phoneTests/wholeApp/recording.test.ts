@@ -25,7 +25,7 @@ import {
 } from "./support/author";
 import { answer, button, goBack, hold, openTab, see, shownTab, tap } from "./support/controls";
 import { runOffice } from "./support/office";
-import { expectPieces, RATE } from "./support/samples";
+import { expectPhrases, expectPieces, phrasesIn, RATE } from "./support/samples";
 
 const office = runOffice();
 
@@ -68,6 +68,41 @@ test("a letter with an insert, an overwrite and a cut plays and reaches the offi
   await button(/Nora Quinn.*Sent/);
   expect(shownTab()).toBe("Sent");
   expect(filesUnder(storage.documents).filter((path) => path.includes("scratch"))).toEqual([]);
+});
+
+/** Says phrases of these lengths into a running take, and pauses it after the last. */
+async function say(...seconds: number[]): Promise<void> {
+  for (const length of seconds) {
+    mic.input = "zeros";
+    await pass(800);
+    mic.input = "speech";
+    await pass(length * 1000);
+  }
+  await tap("Pause");
+}
+
+test("phrases said again, shorter and longer, and one cut, leave all of their neighbours", async () => {
+  await beginLetter(office);
+  const [first, , third, , fifth, , last] = phrasesIn(
+    await dictate(2, () => say(2, 2, 2, 2, 2, 2)),
+  );
+
+  async function sayAgain(seconds: number): Promise<string> {
+    await tap("Say again");
+    await pass(1000);
+    expect(loudspeaker.heard().length).toBeGreaterThan(0);
+    return phrasesIn(await dictate(seconds))[0]!;
+  }
+
+  await tap("Previous pause", "Previous pause", "Cut phrase", "Previous pause", "Previous pause");
+  const longer = await sayAgain(4);
+  await see(/^Replaced 2.8 s with 4/);
+  await tap("Jump to start", "Next pause");
+  const shorter = await sayAgain(1);
+
+  await send();
+  const sent = speechIn(await onlyArrivalAt(office));
+  expectPhrases(sent, first!, shorter, third!, longer, fifth!, last!);
 });
 
 test.each([

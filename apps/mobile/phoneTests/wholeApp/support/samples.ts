@@ -20,3 +20,20 @@ export function expectPieces(actual: Int16Array, ...pieces: Int16Array[]): void 
     start = end;
   }
 }
+
+/** Names each phrase between silences by its length and its signs, which levelling leaves alone. */
+export function phrasesIn(samples: Int16Array): string[] {
+  const signs = Array.from(samples, (sample) => "-0+"[Math.sign(sample) + 1]).join("");
+  return signs.split(/0{1000,}/).filter((phrase) => phrase.length > 0);
+}
+
+export function expectPhrases(actual: Int16Array, ...phrases: string[]): void {
+  const found = phrasesIn(actual).map((heard) =>
+    phrases.findIndex(
+      (said) =>
+        said.length === heard.length &&
+        heard.split("").every((sign, i) => sign === "0" || sign === said[i]),
+    ),
+  );
+  expect(found).toEqual([...phrases.keys()]);
+}
