@@ -1,23 +1,18 @@
 /** Builds the browser app, unless the last build was made from the same sources. */
 
-import { execFile } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
-import { promisify } from "node:util";
+import { MOBILE, ROOT, runExpo } from "./expo";
 
-const ROOT = join(import.meta.dirname, "..");
-const MOBILE = join(ROOT, "apps/mobile");
 export const WEB_ROOT = join(MOBILE, "dist");
 const STAMP = join(WEB_ROOT, ".source-hash");
 
 /** Anything else counts as a source, so that an oversight costs a build and never serves a stale one. */
 const NOT_A_SOURCE =
   /^(\..*|node_modules|dist|ios|android|testing|phoneTests|checks|.*\.test\.tsx?)$/;
-
-const { resolve } = createRequire(join(MOBILE, "package.json"));
 
 async function sourcesIn(folder: string): Promise<string[]> {
   const entries = await readdir(join(ROOT, folder), { withFileTypes: true });
@@ -39,33 +34,21 @@ async function hashSources(): Promise<string> {
   return hash.digest("hex");
 }
 
-async function exportWeb(): Promise<void> {
-  try {
-    await promisify(execFile)(process.execPath, [resolve("expo/bin/cli"), "export", "-p", "web"], {
-      cwd: MOBILE,
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", DO_NOT_TRACK: "1" },
-      maxBuffer: Infinity,
-    });
-  } catch (cause) {
-    const { stdout, stderr } = cause as { stdout: string; stderr: string };
-    console.error(stdout + stderr);
-    throw new Error("The browser app did not build. Expo's output is above.");
-  }
+/** Left to itself, the barcode reader would fetch this from a CDN. */
+export function publishBarcodeReader(): Promise<void> {
+  const wasm = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing_reader.wasm");
+  return cp(wasm, join(MOBILE, "public/zxing_reader.wasm"));
 }
 
 /** Resolves to `WEB_ROOT`. */
 export async function ensureWebBuild(): Promise<string> {
-  // Left to itself, the barcode reader would fetch this from a CDN.
-  await cp(
-    resolve("zxing-wasm/reader/zxing_reader.wasm"),
-    join(MOBILE, "public/zxing_reader.wasm"),
-  );
+  await publishBarcodeReader();
   const sourceHash = await hashSources();
   if (existsSync(STAMP) && (await readFile(STAMP, "utf8")) === sourceHash) return WEB_ROOT;
 
   console.log("Building the browser app. The first build takes a minute or two.");
   await rm(STAMP, { force: true });
-  await exportWeb();
+  await runExpo("export", "--platform", "web");
   await writeFile(STAMP, sourceHash);
   return WEB_ROOT;
 }
