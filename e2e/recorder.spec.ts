@@ -7,7 +7,7 @@ test("check 2: a new draft from a template", async ({ author }) => {
   await author.beginDictation();
   const spoken = await author.speak(10);
   await author.tap("Back");
-  await expect(author.button(/^Letter/)).toHaveText(/^LetterLetter.*0:1[01]Just now$/);
+  await expect(author.button(/^Letter/)).toHaveText(/^LetterLetter.*0:1[01]Today \d\d:\d\d$/);
   await author.tap(/^Letter/);
   expect(await author.seconds("cursor")).toBe(spoken);
   expectPieces(await author.piecesOf(await author.send()), [[0, spoken]]);

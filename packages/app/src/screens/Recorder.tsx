@@ -27,7 +27,7 @@ export default function Recorder(): ReactNode {
       />
       <DraftBar draft={draft} />
       <OpenRecorder id={id}>
-        <DraftControls />
+        <DraftControls kind={draft.kind} />
       </OpenRecorder>
     </View>
   );

@@ -1,6 +1,8 @@
+import type { Dictation } from "@dictation/delivery";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useProblem } from "../../hooks/useProblem";
 import { useRecorderView } from "../../hooks/useRecorder";
 import { Txt } from "../../ui/Txt";
 import { ZoomKeys } from "./ExtraKeys";
@@ -14,8 +16,9 @@ import { Waveform } from "./Waveform";
 import { BAR_PITCH } from "./waveShapes";
 
 /** The whole dictaphone. The waveform takes the height that the keys leave. */
-export function DraftControls(): ReactNode {
+export function DraftControls({ kind }: Pick<Dictation, "kind">): ReactNode {
   const [{ width, height }, onLayout] = useSize();
+  const problem = useProblem();
   const zoom = useZoom(width);
   const blankText = useRecorderView(({ envelope, phase, isMicrophoneDenied }) => {
     if (envelope.length > 0 || phase !== "idle") return null;
@@ -40,7 +43,7 @@ export function DraftControls(): ReactNode {
           )}
         </View>
       </WaveCard>
-      <MessageRow kind="dictation">
+      <MessageRow kind={kind} problem={problem}>
         <ZoomKeys zoom={zoom} />
       </MessageRow>
       <KeyCard />

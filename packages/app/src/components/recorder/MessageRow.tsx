@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
 import { mishapText, noticeText } from "../../state/recorder/noticeWording";
 import { reportText } from "../../state/recorder/statusWording";
+import { dismissProblem } from "../../state/session/problems";
 import { Icon } from "../../ui/Icon";
 import { Tap } from "../../ui/Tap";
 import { isTall } from "../../ui/theme";
@@ -14,11 +15,13 @@ import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 import { DeleteKey, MarkEndKey, MarkKeys, SpeedKey } from "./ExtraKeys";
 import { CommandKey, Key } from "./Key";
 
+interface MessageRowProps extends PropsWithChildren, Pick<Dictation, "kind"> {
+  /** A failure elsewhere in the app, on a screen that has no room for a banner. */
+  problem?: string;
+}
+
 /** `children` are further keys for More. */
-export function MessageRow({
-  kind,
-  children,
-}: PropsWithChildren<Pick<Dictation, "kind">>): ReactNode {
+export function MessageRow({ kind, problem, children }: MessageRowProps): ReactNode {
   const recorder = useRecorder();
   const notice = useRecorderView(({ notice: it, mishaps }) =>
     it === "mishaps" ? mishapText(mishaps, recorder.sampleRate) : it && noticeText(it, kind),
@@ -36,14 +39,16 @@ export function MessageRow({
         </>
       );
     }
-    if (notice) return <Notice text={notice} />;
+    if (notice)
+      return <Notice text={notice} onDismiss={() => recorder.send({ type: "dismissNotice" })} />;
+    if (problem) return <Notice text={problem} onDismiss={dismissProblem} />;
     return hasMark ? <MarkKeys /> : <LastEdit />;
   }
 
   return (
     <View style={styles.row}>
       <View style={styles.content}>{content()}</View>
-      {(showsMore || !notice) && (
+      {(showsMore || !(notice ?? problem)) && (
         <View style={styles.fixed}>
           <SpeedKey />
         </View>
@@ -97,19 +102,14 @@ function LastEdit(): ReactNode {
   );
 }
 
-function Notice({ text }: { text: string }): ReactNode {
-  const recorder = useRecorder();
+function Notice({ text, onDismiss }: { text: string; onDismiss(): void }): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     <View role="alert" style={styles.notice}>
       <Txt maxFontSizeMultiplier={TIGHT_TEXT.maxFontSizeMultiplier} style={styles.noticeText}>
         {text}
       </Txt>
-      <Tap
-        aria-label="Dismiss"
-        onPress={() => recorder.send({ type: "dismissNotice" })}
-        style={styles.dismiss}
-      >
+      <Tap aria-label="Dismiss" onPress={onDismiss} style={styles.dismiss}>
         <Icon name="close" size={16} />
       </Tap>
     </View>

@@ -15,7 +15,7 @@ import type { Disk } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
 import type { Dictations } from "../dictations/dictations";
-import { reportProblem } from "../session/problems";
+import { reportOutcome, reportProblem } from "../session/problems";
 import type { SavedSettings } from "../session/settings";
 
 export interface RecordingDevices extends Pick<
@@ -94,9 +94,10 @@ export class Recordings {
         ...this.devices,
         mode: this.settings.get().defaultMode,
         onEdited: () =>
-          void this.dictations
-            .editDraft(id, () => factsOf(recorder.recording))
-            .catch(reportProblem),
+          void reportOutcome(
+            "save",
+            this.dictations.editDraft(id, () => factsOf(recorder.recording)),
+          ),
         onStorageLow: () => void this.makeRoom(LOW_STORAGE_BYTES).catch(reportProblem),
       });
       recorder.subscribe(() => {
@@ -105,7 +106,7 @@ export class Recordings {
         this.playing$.set(phase === "leadIn" || listening);
       });
       // A record that cannot be saved is no reason to keep the author from the audio.
-      this.syncRecord(id, recorder.recording).catch(reportProblem);
+      this.syncRecord(id, recorder.recording).catch((error) => reportProblem(error, "save"));
       this.onScreen.set(id, recorder);
       await job(recorder);
       this.onScreen.delete(id);
