@@ -23,6 +23,8 @@ export interface DeviceOptions {
   sound?: Buffer;
   /** The text of the code in front of the camera, in place of the office's address. */
   code?: string;
+  /** A Y4M file's bytes, in place of the QR code. */
+  video?: Buffer;
 }
 
 /** A phone-sized Chromium with a profile on disk, and a stand-in office of its own. */
@@ -42,7 +44,10 @@ export class Device {
     const office = await startTestOffice({ webRoot: WEB_ROOT, ...options.office });
     const folder = await mkdtemp(join(tmpdir(), "dictation-browser-"));
     await writeFile(join(folder, "microphone.wav"), options.sound ?? tapeWav());
-    await writeFile(join(folder, "camera.y4m"), qrVideo(options.code ?? office.url));
+    await writeFile(
+      join(folder, "camera.y4m"),
+      options.video ?? qrVideo(options.code ?? office.url),
+    );
     const device = new Device(office, folder, options);
     await device.launch();
     return device;
@@ -57,6 +62,7 @@ export class Device {
       permissions: ["microphone", "camera", "clipboard-read", "clipboard-write"],
       ...this.options.browser,
       args: [
+        "--js-flags=--expose-gc",
         "--use-fake-device-for-media-stream",
         `--use-file-for-fake-audio-capture=${join(folder, "microphone.wav")}`,
         `--use-file-for-fake-video-capture=${join(folder, "camera.y4m")}`,

@@ -1,9 +1,15 @@
 import type { Disk } from "@dictation/storage";
-import { wrap } from "comlink";
+import { transfer, wrap } from "comlink";
 import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "./contracts";
 import type { Opfs } from "./opfs.worker";
 
 export const opfs = wrap<Opfs>(new Worker(new URL("./opfs.worker", window.location.href)));
+
+/** A live take waits for this answer. A slow one counts as room: a write that has none still fails. */
+const ROOM_PATIENCE_MS = 300;
+
+/** Open files that were refused room. Chromium doubles a file's share, so smaller ones may fit. */
+const cramped = new Set<string>();
 
 export const disk: Disk = {
   size: (path) => opfs.size(path),
@@ -12,21 +18,34 @@ export const disk: Disk = {
     target.set(bytes);
     return bytes.length;
   },
-  append: (path, bytes) => opfs.append(path, bytes),
+  append(path, bytes) {
+    // A view would be posted with the whole of its buffer.
+    const copy = new Uint8Array(bytes);
+    return opfs.append(path, transfer(copy, [copy.buffer]));
+  },
   async openToAppend(path) {
     await opfs.keepOpen(path);
-    return { append: (bytes) => opfs.append(path, bytes), close: () => opfs.close(path) };
+    return {
+      append: (bytes) =>
+        disk.append(path, bytes).catch((error: Error) => {
+          if (error.name === "QuotaExceededError") cramped.add(path);
+          throw error;
+        }),
+      close() {
+        cramped.delete(path);
+        return opfs.close(path);
+      },
+    };
   },
   list: (folder) => opfs.list(folder),
   remove: (path) => opfs.remove(path),
-  async sha256(path) {
-    const hash = await crypto.subtle.digest("SHA-256", await (await opfs.file(path)).arrayBuffer());
-    return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, "0")).join("");
-  },
-  async freeBytes() {
-    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
+  sha256: (path) => opfs.sha256(path),
+  freeBytes: () =>
+    new Promise((resolve, reject) => {
+      if (cramped.size > 0) return resolve(0);
+      opfs.freeBytes().then(resolve, reject);
+      setTimeout(() => resolve(Infinity), ROOM_PATIENCE_MS);
+    }),
 };
 
 /** After a reload, the page before this one takes a moment to let go. */

@@ -1,93 +1,56 @@
-/** The browser's disk. Only a worker may append to a file in place, so that a kill loses nothing. */
+/**
+ * The browser's disk. Only a worker may append to a file in place, so that a kill loses nothing.
+ * A live take shares this thread, so nothing here blocks it for long, and nothing is flushed.
+ */
 
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import { expose, transfer } from "comlink";
+import {
+  ask,
+  close,
+  fileAt,
+  folderAt,
+  keepOpen,
+  remove,
+  sizeOf,
+  snapshotOf,
+  withOpenFile,
+} from "./opfsHandles";
 
-interface SyncHandle {
-  getSize(): number;
-  read(target: Uint8Array, options: { at: number }): number;
-  write(bytes: Uint8Array, options: { at: number }): number;
-  close(): void;
-}
-type FileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncHandle> };
+const FULL = new DOMException("Storage is full.", "QuotaExceededError");
+const HASH_STEP_BYTES = 2 ** 20;
+const ROOM_PROBE = "room-probe";
+/** Chromium grants a file its room in powers of two. The largest is above every warning level. */
+const PROBE_SIZES = [64, 32, 16, 8, 4, 2, 1].map((mebibytes) => mebibytes * 2 ** 20);
 
-/** Each step down a path is a call to another process, so folders that were found are kept. */
-const folders = new Map<string, FileSystemDirectoryHandle>();
-
-async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-  const name = names.at(-1);
-  if (name === undefined) return navigator.storage.getDirectory();
-  const key = `${names.join("/")}/`;
-  const folder =
-    folders.get(key) ??
-    (await (await folderAt(names.slice(0, -1), create)).getDirectoryHandle(name, { create }));
-  folders.set(key, folder);
-  return folder;
-}
-
-/** A file can be open only once at a time, so calls for one path take turns. */
-function inParent<T>(
-  path: string,
-  create: boolean,
-  job: (parent: FileSystemDirectoryHandle, name: string) => Promise<T>,
-): Promise<T> {
-  const names = path.split("/");
-  const name = names.pop()!;
-  return navigator.locks.request(`file:${path}`, async () =>
-    job(await folderAt(names, create), name),
-  );
-}
-
-/** The files that are being written in many steps. Reads share their handles. */
-const keptOpen = new Map<string, SyncHandle>();
-
-async function open(
-  parent: FileSystemDirectoryHandle,
-  name: string,
-  create: boolean,
-): Promise<SyncHandle> {
-  return ((await parent.getFileHandle(name, { create })) as FileHandle).createSyncAccessHandle();
-}
-
-async function withOpenFile<T>(
-  path: string,
-  create: boolean,
-  job: (file: SyncHandle) => T,
-): Promise<T> {
-  const kept = keptOpen.get(path);
-  if (kept) return job(kept);
-  return inParent(path, create, async (parent, name) => {
-    const file = await open(parent, name, create);
-    try {
-      return job(file);
-    } finally {
-      file.close();
-    }
-  });
-}
-
-function ifMissing<T>(result: T): (error: Error) => T {
+function ifMissing<Result>(result: Result): (error: Error) => Result {
   return (error) => {
     if (error.name === "NotFoundError") return result;
     throw error;
   };
 }
 
+/** The file is a hole and costs no writing. Its one real byte finds a disk that is itself full. */
+function hasRoomFor(size: number): Promise<boolean> {
+  return withOpenFile(ROOM_PROBE, true, (file) => {
+    try {
+      file.truncate(size);
+      return file.write(Uint8Array.of(0), { at: 0 }) === 1;
+    } finally {
+      file.truncate(0);
+    }
+  }).catch(() => false);
+}
+
 const opfs = {
-  file: (path: string): Promise<File> =>
-    inParent(path, false, async (parent, name) => (await parent.getFileHandle(name)).getFile()),
+  keepOpen,
+  close,
+  file: snapshotOf,
 
-  size: async (path: string): Promise<number> =>
-    keptOpen.get(path)?.getSize() ?? opfs.file(path).then((file) => file.size, ifMissing(0)),
+  handle: (path: string): Promise<FileSystemFileHandle> => fileAt(path, true),
 
-  keepOpen: (path: string): Promise<void> =>
-    inParent(path, true, async (parent, name) => {
-      keptOpen.set(path, await open(parent, name, true));
-    }),
-
-  async close(path: string): Promise<void> {
-    keptOpen.get(path)?.close();
-    keptOpen.delete(path);
-  },
+  size: (path: string): Promise<number> => sizeOf(path).catch(ifMissing(0)),
 
   read: (path: string, at: number, length: number): Promise<Uint8Array> =>
     withOpenFile(path, false, (file) => {
@@ -97,19 +60,38 @@ const opfs = {
 
   append: (path: string, bytes: Uint8Array): Promise<void> =>
     withOpenFile(path, true, (file) => {
-      if (file.write(bytes, { at: file.getSize() }) !== bytes.length)
-        throw new Error("Storage is full.");
+      if (file.write(bytes, { at: file.getSize() }) !== bytes.length) throw FULL;
+    }).catch((error: Error) => {
+      throw error.name === FULL.name ? FULL : error;
     }),
 
   list: (path: string): Promise<string[]> =>
-    folderAt(path.split("/")).then((folder) => Array.fromAsync(folder.keys()), ifMissing([])),
+    folderAt(path)
+      .then((folder) => ask(folder.keys(), (names) => Array.fromAsync(names)))
+      .catch(ifMissing([])),
 
-  remove: (path: string): Promise<void> =>
-    inParent(path, false, (parent, name) => parent.removeEntry(name, { recursive: true }))
-      .catch(ifMissing(undefined))
-      .finally(() => {
-        for (const key of folders.keys()) if (key.startsWith(`${path}/`)) folders.delete(key);
-      }),
+  remove: (path: string): Promise<void> => remove(path).catch(ifMissing(undefined)),
+
+  async sha256(path: string): Promise<string> {
+    const hash = sha256.create();
+    const bytes = new Uint8Array(HASH_STEP_BYTES);
+    for (let at = 0, count = bytes.length; count === bytes.length; at += count) {
+      count = await withOpenFile(path, false, (file) => file.read(bytes, { at }));
+      hash.update(bytes.subarray(0, count));
+    }
+    return bytesToHex(hash.digest());
+  },
+
+  /** Chromium's estimate always shows gigabytes to spare, so the last megabytes are tried out. */
+  async freeBytes(): Promise<number> {
+    for (const size of PROBE_SIZES) {
+      if (!(await hasRoomFor(size))) continue;
+      if (size !== PROBE_SIZES[0]) return size;
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return Math.max(size, quota - usage);
+    }
+    return 0;
+  },
 };
 
 export type Opfs = typeof opfs;

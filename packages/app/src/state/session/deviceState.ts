@@ -10,7 +10,7 @@ import {
 } from "expo-network";
 import { AppState } from "react-native";
 import { mayUseMobileData, watchMobileData } from "../../services/device/mobileData";
-import { reportProblem } from "./problems";
+import { clearProblem, reportProblem } from "./problems";
 
 const connection$ = observable<Connection>("offline");
 export const foreground$ = observable(true);
@@ -30,6 +30,7 @@ export function watchDeviceState(): void {
     connection$.set(connectionOf(network));
   };
   const recheck = (): void => void getNetworkStateAsync().then(noteNetwork).catch(reportProblem);
+  connection$.onChange(({ getPrevious }) => getPrevious() === "offline" && clearProblem("office"));
   addNetworkStateListener(noteNetwork);
   watchMobileData(() => noteNetwork(network));
   AppState.addEventListener("change", (state) => {
