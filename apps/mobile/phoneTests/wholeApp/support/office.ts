@@ -3,7 +3,7 @@
 import { type ChildProcess, fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
-import type { StoredDictation } from "@dictation/office/testing/testOffice";
+import type { StoredDictation, TestOfficeOptions } from "@dictation/office/testing/testOffice";
 import { afterAll, beforeAll, beforeEach } from "@jest/globals";
 import { trustStore } from "../../fakes";
 import type { Orders } from "./officeProcess.mjs";
@@ -15,7 +15,7 @@ export interface Office extends Omit<Orders, "stored"> {
 }
 
 /** An office for the tests of one file, whose certificate the phone trusts. Give it one order at a time. */
-export function runOffice(): Office {
+export function runOffice(options: TestOfficeOptions = {}): Office {
   let child: ChildProcess;
   let exited: Promise<unknown[]>;
   let caPem: string;
@@ -40,7 +40,9 @@ export function runOffice(): Office {
   };
 
   beforeAll(async () => {
-    child = fork(join(__dirname, "officeProcess.mts"), { execArgv: ["--import", "tsx"] });
+    child = fork(join(__dirname, "officeProcess.mts"), [JSON.stringify(options)], {
+      execArgv: ["--import", "tsx"],
+    });
     exited = once(child, "exit");
     ({ url: office.url, caPem } = await reply<{ url: string; caPem: string }>());
   });

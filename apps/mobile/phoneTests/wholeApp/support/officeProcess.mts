@@ -3,7 +3,7 @@
 import { startTestOffice } from "@dictation/office/testing/testOffice";
 import { Visitor } from "@dictation/office/testing/visitor";
 
-const office = await startTestOffice();
+const office = await startTestOffice(JSON.parse(process.argv[2]!));
 
 const orders = {
   setState: office.setState,
