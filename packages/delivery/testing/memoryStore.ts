@@ -29,6 +29,10 @@ export class MemoryStore implements DictationStore {
     return this.records.get(id);
   }
 
+  async loadWaiting(): Promise<void> {}
+
+  async loadWithAudio(): Promise<void> {}
+
   update(id: string, change: (current: Dictation) => Dictation): Promise<Dictation> {
     return this.lock.acquire("records", async () => {
       const current = this.records.get(id);

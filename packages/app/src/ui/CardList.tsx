@@ -5,16 +5,19 @@ import { StyleSheet } from "react-native-unistyles";
 
 const USUAL_CARD_HEIGHT = 120;
 
-interface CardListProps {
+export interface CardListProps {
   ids: string[];
   /** Gets only an id, and subscribes to the rest itself. */
   Row: ComponentType<{ id: string }>;
   empty: ReactElement | null;
+  footer?: ReactElement | null;
   refreshing?: boolean;
   onRefresh?(): void;
+  /** Called while the end is still a screen away. */
+  onEndReached?(): void;
 }
 
-export function CardList({ ids, Row, empty, ...refresh }: CardListProps): ReactNode {
+export function CardList({ ids, Row, empty, footer, ...events }: CardListProps): ReactNode {
   return (
     <LegendList
       data={ids}
@@ -27,10 +30,12 @@ export function CardList({ ids, Row, empty, ...refresh }: CardListProps): ReactN
       recycleItems={false}
       estimatedItemSize={USUAL_CARD_HEIGHT}
       ListEmptyComponent={empty}
+      ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
+      onEndReachedThreshold={1}
       contentInsetAdjustmentBehavior="automatic"
       nestedScrollEnabled
       style={{ flex: 1 }}
-      {...refresh}
+      {...events}
     />
   );
 }

@@ -1,6 +1,7 @@
 /** Removes a dictation's audio 30 days after the app first saw it done. */
 
 import { millisecondsInDay } from "date-fns/constants";
+import { timestamp } from "../clock";
 import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
 
@@ -13,6 +14,11 @@ export function doneForMs({ state, delivery, updatedAt }: Dictation, now: number
 
 export function hasExpiredAudio(dictation: Dictation, now: number): boolean {
   return dictation.audio !== null && (doneForMs(dictation, now) ?? 0) >= KEEP_MS;
+}
+
+export async function withExpiredAudio(store: DictationStore, now: number): Promise<Dictation[]> {
+  await store.loadWithAudio(timestamp(now - KEEP_MS));
+  return store.all().filter((dictation) => hasExpiredAudio(dictation, now));
 }
 
 /** The record changes last, so a clean-up that a crash cut short is done again. */

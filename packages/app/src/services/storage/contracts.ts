@@ -17,5 +17,5 @@ export interface KeyValues {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
 }

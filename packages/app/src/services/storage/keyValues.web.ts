@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { createStore, delMany, get, keys, set } from "idb-keyval";
 import type { KeyValues } from "./contracts";
 
 const store = createStore("records", "records");
@@ -11,5 +11,5 @@ export const keyValues: KeyValues = {
   getAllKeys: () => keys<string>(store),
   getItem: async (key) => (await get<string>(key, store)) ?? null,
   setItem: (key, value) => set(key, value, store),
-  removeItem: (key) => del(key, store),
+  multiRemove: (names) => delMany(names, store),
 };

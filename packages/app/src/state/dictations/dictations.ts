@@ -1,69 +1,49 @@
-import type { DictationStore, Dictation } from "@dictation/delivery";
+import { qualitySchema, type DictationStore, type Dictation } from "@dictation/delivery";
 import { openRevisions, storedFormat, type Revisions } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
 import { z } from "zod";
-import type { RecordStore, Shelf } from "./recordStore";
+import { reportProblem } from "../session/problems";
+import { titleOf } from "./labels";
+import { isOpen } from "./listOrder";
+import { LoadedDictations } from "./loadedDictations";
+import { entriesOf, positionAt } from "./recordIndex";
+import { RecordLoader } from "./recordLoader";
+import { failSave, type RecordStore } from "./recordStore";
 
-const SAVE_FAILED =
-  "Your change could not be saved. Check that there is free storage, then try again.";
-/** Delivered records load in batches, with a gap for taps between them. */
-const BATCH = 100;
-const BATCH_GAP_MS = 16;
+/** Two weeks' work. An office may never mark anything done, and older ones load with their rows. */
+const MOST_WAITING = 400;
 
 /** The office's text, and the author's own correction of it. */
 export type TextKind = "recognized" | "edited";
 const textFormat = storedFormat(1, z.object({ text: z.string() }));
 
-/** One account's dictations in memory. A change shows only once it is saved. */
+/** One account's dictations. A change shows only once it is saved. */
 export class Dictations implements DictationStore {
-  readonly records$ = observable<Record<string, Dictation>>({});
-  /** False while delivered dictations are still being read. */
-  readonly complete$ = observable(false);
+  readonly loaded = new LoadedDictations();
+  readonly loader: RecordLoader;
+  /** The texts that have been read or saved. One that does not exist is empty. */
+  readonly texts$ = observable<Record<string, Partial<Record<TextKind, string>>>>({});
   private readonly lock = new AsyncLock();
-  private shelves: Record<Shelf, string[]> = { open: [], delivered: [] };
-  /** Every id that has been in memory, so that none that was added or deleted meanwhile is restored. */
-  private readonly seen = new Set<string>();
+  /** Kept for the next keystroke. */
+  private lastText?: { folder: string; revisions: Revisions<{ text: string }> };
+  private waitingCount = 0;
 
-  constructor(private readonly store: RecordStore) {}
-
-  /** Drafts and undelivered dictations: all that the first screen and the outbox need. */
-  async loadOpen(): Promise<void> {
-    this.shelves = await this.store.shelves();
-    await this.load("open", this.shelves.open);
+  constructor(private readonly store: RecordStore) {
+    this.loader = new RecordLoader(store, this.loaded, this.lock);
   }
 
-  /** Returns how many records were gone or damaged, and how many of those came back from their folders. */
-  async loadRest(): Promise<{ damaged: number; restored: number }> {
-    const { open, delivered } = this.shelves;
-    for (let from = 0; from < delivered.length; from += BATCH) {
-      await new Promise<void>((resolve) => setTimeout(resolve, BATCH_GAP_MS));
-      await this.load("delivered", delivered.slice(from, from + BATCH));
-    }
-    const damaged = new Set([...open, ...delivered].filter((id) => !this.seen.has(id)));
-    let restored = 0;
-    for (const id of new Set([...damaged, ...(await this.store.folderIds())])) {
-      if (this.seen.has(id) || !z.uuid().safeParse(id).success) continue;
-      try {
-        const dictation = await this.store.restore(id);
-        if (!dictation) continue;
-        this.show([dictation]);
-        restored++;
-      } catch {
-        // It counts as damaged, and its folder is tried again at the next launch.
-      }
-      damaged.add(id);
-    }
-    this.complete$.set(true);
-    return { damaged: damaged.size, restored };
-  }
-
+  /** Those in memory, which every draft and every undelivered dictation is. */
   all(): Dictation[] {
-    return Object.values(this.records$.peek());
+    return [...this.loaded.byId.values()];
   }
 
   get(id: string): Dictation | undefined {
-    return this.records$.peek()[id];
+    return this.loaded.byId.get(id);
+  }
+
+  require(id: string): Dictation {
+    return this.get(id) ?? failDeleted();
   }
 
   folderOf(id: string): string {
@@ -71,27 +51,26 @@ export class Dictations implements DictationStore {
   }
 
   /** Named by quality, so that the sample rate outlives a lost record. */
-  recordingFolderOf({ id, quality }: Dictation): string {
+  recordingFolderOf({ id, quality }: Pick<Dictation, "id" | "quality">): string {
     return `${this.folderOf(id)}/recording-${quality}`;
   }
 
-  require(id: string): Dictation {
-    const dictation = this.get(id);
-    if (!dictation) throw new Error("This dictation has been deleted.");
-    return dictation;
+  loadWaiting(more: number): Promise<void> {
+    this.waitingCount = Math.min(this.waitingCount + more, MOST_WAITING);
+    return this.loader.loadFrom("waiting", { count: this.waitingCount });
   }
 
-  add(dictation: Dictation): Promise<Dictation> {
-    this.seen.add(dictation.id);
-    return this.save(dictation);
+  loadWithAudio(doneBefore: string): Promise<void> {
+    return this.loader.loadFrom("withAudio", { before: positionAt(doneBefore) });
   }
 
-  update(id: string, change: (current: Dictation) => Dictation): Promise<Dictation> {
-    return this.lock.acquire(id, async () => {
-      const current = this.require(id);
-      const next = change(current);
-      return next === current ? current : this.save(next);
-    });
+  /** `fill` puts files in the new folder. If it or the save fails, nothing is left. */
+  add(dictation: Dictation, fill?: () => Promise<void>): Promise<Dictation> {
+    return this.change(dictation.id, () => this.store.add(dictation, fill).then(() => dictation));
+  }
+
+  async update(id: string, change: (current: Dictation) => Dictation): Promise<Dictation> {
+    return (await this.change(id, () => this.store.update(id, change))) ?? failDeleted();
   }
 
   /** The author's own edits, which only a draft takes. */
@@ -102,53 +81,73 @@ export class Dictations implements DictationStore {
     });
   }
 
-  remove(id: string): Promise<void> {
-    return this.lock.acquire(id, async () => {
-      await this.store.remove(id);
-      this.records$[id]!.delete();
-    });
+  async remove(id: string): Promise<void> {
+    await this.change(id, () => this.store.remove(id).then(() => null));
+    this.texts$[id]!.delete();
   }
 
   readText(id: string, kind: TextKind): Promise<string | null> {
-    return this.lock.acquire(id, async () => (await this.textOf(id, kind)).found?.text ?? null);
+    return this.lock.acquire(id, async () => {
+      const { found } = await this.textOf(id, kind);
+      this.texts$[id]![kind].set(found?.text ?? "");
+      return found?.text ?? null;
+    });
   }
 
   saveText(id: string, text: string, kind: TextKind = "recognized"): Promise<void> {
     return this.lock.acquire(id, async () => {
       const stored = await this.textOf(this.require(id).id, kind);
       if (stored.found?.text !== text) await stored.save({ text }).catch(failSave);
+      this.texts$[id]![kind].set(text);
     });
   }
 
-  removeTakes(id: string): Promise<void> {
-    return this.removeFile(this.recordingFolderOf(this.require(id)));
+  /** A draft that was emptied may have changed its quality, so there can be two folders. */
+  async removeTakes(id: string): Promise<void> {
+    const entries = entriesOf(this.require(id)).filter(({ shelf }) => shelf === "withTakes");
+    for (const quality of qualitySchema.options)
+      await this.removeFile(this.recordingFolderOf({ id, quality }));
+    await this.store.index.remove(entries);
+  }
+
+  /** Removes the takes of dictations that the office has, oldest first. False if that is not enough. */
+  async removeTakesUntil(isEnough: () => Promise<boolean>): Promise<boolean> {
+    if (await isEnough()) return true;
+    for (const entry of await this.store.index.find("withTakes", { oldestFirst: true })) {
+      await this.loader.load([entry]);
+      const dictation = this.get(entry.id);
+      if (dictation && !isOpen(dictation)) await this.removeTakes(entry.id);
+      if (await isEnough()) return true;
+    }
+    return false;
   }
 
   removeFile(path: string): Promise<void> {
     return this.store.disk.remove(path);
   }
 
-  private textOf(id: string, kind: TextKind): Promise<Revisions<{ text: string }>> {
-    return openRevisions(this.store.disk, `${this.folderOf(id)}/${kind}`, textFormat);
+  private change<T extends Dictation | null>(id: string, save: () => Promise<T>): Promise<T> {
+    return this.lock.acquire(id, async () => {
+      const saved = await save();
+      this.loaded.set(id, saved);
+      this.loaded.announce();
+      return saved;
+    });
   }
 
-  private async load(shelf: Shelf, ids: string[]): Promise<void> {
-    const found = await Promise.all(ids.map((id) => this.store.read(shelf, id)));
-    this.show(found.filter((dictation) => dictation !== null));
-  }
-
-  private async save(dictation: Dictation): Promise<Dictation> {
-    await this.store.write(dictation).catch(failSave);
-    this.show([dictation]);
-    return dictation;
-  }
-
-  private show(dictations: Dictation[]): void {
-    for (const { id } of dictations) this.seen.add(id);
-    this.records$.assign(Object.fromEntries(dictations.map((it) => [it.id, it])));
+  private async textOf(id: string, kind: TextKind): Promise<Revisions<{ text: string }>> {
+    const folder = `${this.folderOf(id)}/${kind}`;
+    if (this.lastText?.folder === folder) return this.lastText.revisions;
+    const revisions = await openRevisions(this.store.disk, folder, textFormat);
+    if (revisions.fellBack) {
+      reportProblem(`The last change to the text of “${titleOf(this.require(id))}” was lost.`);
+      if (revisions.found) await Promise.allSettled([revisions.save(revisions.found)]);
+    }
+    this.lastText = { folder, revisions };
+    return revisions;
   }
 }
 
-function failSave(cause: unknown): never {
-  throw new Error(SAVE_FAILED, { cause });
+function failDeleted(): never {
+  throw new Error("This dictation has been deleted.");
 }

@@ -7,14 +7,21 @@ export function listOf({ kind, state }: Dictation): ListName {
   return state === "draft" ? "drafts" : "sent";
 }
 
-/** Undelivered ones first, then the newest. A change of status at the office moves no row. */
+/** Whether the author or the outbox still has work to do on it. */
+export function isOpen(dictation: Dictation): boolean {
+  return dictation.state === "draft" || isUndelivered(dictation);
+}
+
+/** A change of status at the office moves no row. */
+export function listedAt({ delivery, updatedAt }: Dictation): string {
+  return delivery?.queuedAt ?? updatedAt;
+}
+
+/** Undelivered ones first, then the newest. */
 export function idsIn(list: ListName, dictations: readonly Dictation[]): string[] {
   return dictations
     .filter((dictation) => listOf(dictation) === list)
-    .map((it) => ({
-      id: it.id,
-      rank: `${Number(isUndelivered(it))}${it.delivery?.queuedAt ?? it.updatedAt}`,
-    }))
+    .map((it) => ({ id: it.id, rank: `${Number(isUndelivered(it))}${listedAt(it)}` }))
     .sort((a, b) => (a.rank < b.rank ? 1 : -1))
     .map(({ id }) => id);
 }

@@ -15,16 +15,15 @@ import { speaker } from "../../services/audio/speaker";
 import { playCue } from "../../services/device/haptics";
 import { disk } from "../../services/storage/files";
 import { keyValues } from "../../services/storage/keyValues";
-import { counted } from "../../ui/format";
 import { Dictations } from "../dictations/dictations";
 import { DraftActions } from "../dictations/draftActions";
 import { DraftPhotos } from "../dictations/draftPhotos";
 import { RecordStore } from "../dictations/recordStore";
 import { Recordings } from "../recorder/recordings";
 import { audioPreparer } from "../sending/prepareAudio";
-import { currentDeviceState } from "./deviceState";
+import { currentDeviceState, foreground$ } from "./deviceState";
 import { reportProblem } from "./problems";
-import { savedSettings, type SavedSettings } from "./settings";
+import { openSettings, type SavedSettings } from "./settings";
 
 export interface Account {
   api: OfficeApi;
@@ -56,11 +55,10 @@ export async function openAccount({
     CryptoDigestAlgorithm.SHA256,
     `${serverUrl}\n${authorCode}`,
   );
-  const dictations = new Dictations(
-    new RecordStore(keyValues, disk, `accounts/${owner.slice(0, 32)}`),
-  );
-  const settings = savedSettings();
-  await Promise.all([settings.load(), dictations.loadOpen()]);
+  const root = `accounts/${owner.slice(0, 32)}`;
+  const dictations = new Dictations(new RecordStore(keyValues, disk, root));
+  const { loader } = dictations;
+  const [settings] = await Promise.all([openSettings(root), loader.loadOpen()]);
   const recordings = new Recordings(dictations, settings, {
     disk,
     microphone,
@@ -93,12 +91,16 @@ export async function openAccount({
     status.setDeviceState(deviceNow());
   });
 
+  const stopTrimming = foreground$.onChange(({ value: isForeground }) => {
+    // What is left over is trimmed the next time.
+    if (!isForeground) void Promise.allSettled([loader.trimCopies()]);
+  });
+
   async function loadRest(): Promise<void> {
-    const { damaged, restored } = await dictations.loadRest().finally(() => status.start());
-    if (damaged === 0) return;
-    reportProblem(
-      `${counted(damaged, "dictation record")} could not be read. ${restored} came back from the files on this device.`,
-    );
+    const wasIndexed = loader.isIndexed$.peek();
+    await loader.loadRest().finally(() => status.start());
+    if (wasIndexed) return;
+    // Indexing can find open dictations that had no copy.
     outbox.syncNow();
     void recoverDrafts();
   }
@@ -112,7 +114,8 @@ export async function openAccount({
 
   async function close(): Promise<void> {
     stopObserving();
-    await Promise.all([outbox.stop(), started.then(() => status.stop())]);
+    stopTrimming();
+    await Promise.all([outbox.stop(), loader.stop(), started.then(() => status.stop())]);
   }
 
   const drafts = new DraftActions({ dictations, recordings, photos, outbox, settings });

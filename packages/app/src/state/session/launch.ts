@@ -3,10 +3,13 @@ import { SCRATCH_FOLDER } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import { claimStorage, disk } from "../../services/storage/files";
 import { watchDeviceState } from "./deviceState";
-import { currentAccount, link, refreshPairing, resumeLink } from "./link";
+import { currentAccount, link, linkProblem$, refreshPairing, resumeLink } from "./link";
 import { reportProblem } from "./problems";
 
-export type LaunchStage = "due" | "loading" | "otherTab" | "ready" | "failed";
+const LINK_LOST =
+  "The link to your office could not be read. Link again. Your dictations are kept.";
+
+export type LaunchStage = "due" | "loading" | "otherTab" | "ready" | "needsNewerApp" | "failed";
 export const launch$ = observable<LaunchStage>("due");
 
 /** Runs once. Android may mount the app again in the same process. */
@@ -16,7 +19,9 @@ export async function launch(): Promise<void> {
   try {
     await claimStorage(() => launch$.set("otherTab"));
     watchDeviceState();
-    await Promise.all([link.load(), disk.remove(SCRATCH_FOLDER)]);
+    const [found] = await Promise.all([link.load(), disk.remove(SCRATCH_FOLDER)]);
+    if (found === "newer") return launch$.set("needsNewerApp");
+    if (found === "torn") linkProblem$.set(LINK_LOST);
     await resumeLink();
   } catch (error) {
     reportProblem(error);

@@ -1,4 +1,4 @@
-import { parseJson } from "@dictation/storage";
+import { NewerFormatError, storedFormat, type Reading } from "@dictation/storage";
 import { observable, type Observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
 import { z } from "zod";
@@ -8,7 +8,9 @@ import { keyValues } from "../../services/storage/keyValues";
 export interface SavedValue<T> {
   /** Tracked, when called in `useValue` or `observe`. */
   get(): T;
-  load(): Promise<void>;
+  /** Says what it found. Unless that is whole, the value is the initial one. */
+  load(): Promise<Reading<T>["kind"] | "none">;
+  /** Rejects if a newer app saved the value. */
   change(changes: Partial<T>): Promise<void>;
 }
 
@@ -18,18 +20,24 @@ export function savedValue<T extends object>(
   initial: T,
 ): SavedValue<T> {
   const lock = new AsyncLock();
-  const versioned = z.object({ version: z.literal(1), value: schema });
+  const format = storedFormat(1, z.object({ value: schema }));
   const value$: Observable<unknown> = observable<unknown>(initial);
   const get = (): T => value$.get() as T;
+  let isNewer = false;
   return {
     get,
     async load() {
-      value$.set(parseJson((await keyValues.getItem(key)) ?? "", versioned)?.value ?? initial);
+      const text = await keyValues.getItem(key);
+      const reading = format.read(text ?? "");
+      isNewer = reading.kind === "newer";
+      value$.set(reading.value?.value ?? initial);
+      return text === null ? "none" : reading.kind;
     },
     change: (changes) =>
       lock.acquire(key, async () => {
+        if (isNewer) throw new NewerFormatError();
         const value = { ...get(), ...changes };
-        await keyValues.setItem(key, JSON.stringify({ version: 1, value }));
+        await keyValues.setItem(key, format.write({ value }));
         value$.set(value);
       }),
   };
