@@ -7,7 +7,7 @@ import { APP_ROOT, runExpo } from "./expoCli";
 const HERMES_MAGIC = "c61fbc03c103191f";
 const SERVICES = "packages/app/src/services";
 const WEB_ONLY =
-  /\.(web|worker)\.\w+$|node_modules\/(mediabunny|comlink|idb-keyval|barcode-detector|zxing-wasm|react-native-web)\//;
+  /\.(web|worker)\.\w+$|node_modules\/(mediabunny|@soundtouchjs|@noble|comlink|idb-keyval|barcode-detector|zxing-wasm|react-native-web)\//;
 const TEST_ONLY =
   /\.test\.\w+$|\/(phoneTests|apps\/office)\/|packages\/\w+\/testing\/|node_modules\/(@?jest|@?vitest|@testing-library)/;
 

@@ -4,11 +4,13 @@ import kotlin from "@ast-grep/lang-kotlin";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 import { expect, test } from "vitest";
-import { APP_ROOT, runExpo } from "./expoCli";
+import { APP_ROOT, NODE_MODULES, runExpo } from "./expoCli";
 
 registerDynamicLanguage({ kt: kotlin, swift });
 
 const MODULES = join(APP_ROOT, "modules");
+const ROOT = join(APP_ROOT, "../..");
+const { patchedDependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
 const sources = readdirSync(MODULES, { recursive: true, encoding: "utf8" })
   .filter((path) => /\.(kt|swift)$/.test(path))
   .map((path) => ({
@@ -16,6 +18,10 @@ const sources = readdirSync(MODULES, { recursive: true, encoding: "utf8" })
     language: extname(path).slice(1),
     code: readFileSync(join(MODULES, path), "utf8"),
   }));
+
+const linkingFor = (platform: string) =>
+  runExpo("autolinking", ["resolve", "-p", platform, "--json"]).then(JSON.parse);
+const linking = { apple: linkingFor("apple"), android: linkingFor("android") };
 
 /** The parser marks what it skipped as an error, and stands in an empty node for what it missed. */
 function faultyLines(node: SgNode): number[] {
@@ -41,7 +47,7 @@ test.each([
   ["kt", "iOS only"],
 ])("the %s code defines the module, functions and events that the app uses", (language, others) => {
   const wrapper = readFileSync(
-    join(APP_ROOT, "../../packages/app/src/services/device/nativeModule.ts"),
+    join(ROOT, "packages/app/src/services/device/nativeModule.ts"),
     "utf8",
   );
   const used = [
@@ -54,9 +60,7 @@ test.each([
 
 test("autolinking finds the Swift class", async () => {
   const [name] = matches(codeIn("swift"), /class (\w+): Module/g);
-  const { modules } = JSON.parse(
-    await runExpo("autolinking", ["resolve", "-p", "apple", "--json"]),
-  );
+  const { modules } = await linking.apple;
   expect(modules).toContainEqual(
     expect.objectContaining({
       swiftModuleNames: ["DictationNative"],
@@ -68,11 +72,28 @@ test("autolinking finds the Swift class", async () => {
 test("autolinking finds the Kotlin class", async () => {
   const [packageName] = matches(codeIn("kt"), /^package (\S+)/gm);
   const [name] = matches(codeIn("kt"), /class (\w+) : Module/g);
-  const { modules } = JSON.parse(
-    await runExpo("autolinking", ["resolve", "-p", "android", "--json"]),
-  );
+  const { modules } = await linking.android;
   const project = expect.objectContaining({
     modules: [{ name: null, classifier: `${packageName}.${name}` }],
   });
   expect(modules).toContainEqual(expect.objectContaining({ projects: [project] }));
 });
+
+test.each(Object.entries<string>(patchedDependencies))(
+  "%s is patched, still parses, and is built from that source",
+  async (release, patchPath) => {
+    const name = release.split("@")[0]!;
+    for (const diff of readFileSync(join(ROOT, patchPath), "utf8").split("diff --git").slice(1)) {
+      const path = matches(diff, /^\+{3} b\/(.*)/gm)[0]!;
+      const code = readFileSync(join(NODE_MODULES, name, path), "utf8");
+      const added = matches(diff, /^\+(?!\+)(.+)/gm);
+      const faults = faultyLines(parse(extname(path).slice(1), code).root());
+      const { configuration } = await linking[path.startsWith("ios") ? "apple" : "android"];
+
+      expect(added.filter((line) => !code.includes(line))).toEqual([]);
+      // The grammar does not know all that the libraries' own lines use.
+      expect(faults.filter((line) => added.includes(code.split("\n")[line - 1]!))).toEqual([]);
+      expect(configuration.buildFromSource).toContain(name);
+    }
+  },
+);
