@@ -32,6 +32,18 @@ test("appends to a new file in new folders, and reads from an offset up to its e
   expect(await disk.read("a/b/take", 9, target)).toBe(0);
 });
 
+test("a growing file is read while it is open, and flushed when it closes", async () => {
+  const take = await disk.openToAppend("a/take");
+  await take.append(Uint8Array.of(1, 2));
+  await take.append(Uint8Array.of(3));
+  const target = new Uint8Array(await disk.size("a/take"));
+  await disk.read("a/take", 0, target);
+  expect([[...target], ownModule.flushed]).toEqual([[1, 2, 3], []]);
+
+  await take.close();
+  expect(ownModule.flushed).toEqual([expect.stringMatching(/a\/take$/)]);
+});
+
 test("a missing path is empty and removable, but cannot be read", async () => {
   expect(await disk.size("gone")).toBe(0);
   expect(await disk.list("gone")).toEqual([]);

@@ -1,7 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
 import { microphone } from "../../../packages/app/src/services/audio/microphone";
 import { pass } from "./clock";
-import { isIos, mic, ownModule, signal } from "./fakes";
+import { audioSystem, isIos, mic, micStart, ownModule, signal } from "./fakes";
 
 jest.useFakeTimers();
 
@@ -20,22 +20,59 @@ function listen(askedRate: number = 16_000) {
 test.each([16_000, 44_100])("delivers every sample at %i Hz, until it is closed", async (rate) => {
   const heard = listen(rate);
   await pass(1050);
+  expect(audioSystem.silencesOtherApps()).toBe(true);
   heard.close();
   await pass(1000);
 
   expect(Int16Array.from(heard.samples)).toEqual(signal(0, rate));
-  expect(mic.isOn()).toBe(false);
+  expect([mic.isOn(), audioSystem.silencesOtherApps()]).toEqual([false, false]);
 });
 
-test("opened again at once, it keeps running", async () => {
+test("opened again at once, it delivers without a wait and keeps running", async () => {
   const first = listen();
   await pass(300);
   first.close();
   const second = listen();
-  await pass(1250);
-  second.close();
-  await pass(1000);
-  expect(second.samples.length).toBeGreaterThanOrEqual(16_000);
+  await pass(1050);
+  expect(second.samples).toHaveLength(16_000);
+});
+
+test("closed while it opens, it tells nothing, and leaves only the last opening on", async () => {
+  micStart.shut();
+  const abandoned = [1, 2].map(() => {
+    const heard = listen();
+    heard.close();
+    return heard;
+  });
+  const last = listen();
+  await pass(500);
+  micStart.open();
+  await pass(1050);
+  last.close();
+
+  expect(Int16Array.from(last.samples)).toEqual(signal(0, 16_000));
+  expect(abandoned.flatMap((it) => [...it.samples, ...it.onLost.mock.calls])).toEqual([]);
+  expect(mic.isOn()).toBe(false);
+});
+
+test.each([
+  ["interrupted", audioSystem.startCall],
+  ["unplugged", audioSystem.switchHeadsetOff],
+])("says at once that it was %s", async (cause, happen) => {
+  const heard = listen();
+  await pass(500);
+  happen();
+  await pass(10);
+  expect(heard.onLost.mock.calls).toEqual([[cause]]);
+});
+
+test("does not open during a call, and says so only after `open` has returned", async () => {
+  audioSystem.startCall();
+  await pass(10);
+  const heard = listen();
+  expect(heard.onLost).not.toHaveBeenCalled();
+  await pass(10);
+  expect(heard.onLost.mock.calls).toEqual([[isIos ? "failed" : "interrupted"]]);
 });
 
 test("states the rate that the phone really used, and allows haptics on iOS", async () => {

@@ -1,6 +1,6 @@
 /**
  * The app's data folder, as the platform-free packages see it. Paths are relative and use `/`.
- * Files only grow or go: phones can neither replace a file atomically nor fsync one.
+ * Files only grow or go: phones cannot replace a file atomically, and no call waits for an fsync.
  */
 export interface Disk {
   /** 0 for a missing file. */

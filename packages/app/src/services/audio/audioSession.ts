@@ -1,41 +1,27 @@
-/**
- * Hands iOS's one audio session between the microphone and the players. Android needs none of
- * this, and there `setAudioModeAsync` would also switch the speakerphone on.
- */
+/** Hands the phone's one audio session between the microphone and the players. */
 
+import AsyncLock from "async-lock";
 import { setAudioModeAsync } from "expo-audio";
 import { Platform } from "react-native";
-import { nativeModule } from "../device/nativeModule";
 
-/** expo-audio shuts the session 100 ms after a capture, even if something has started since. */
-const HANDOVER_MS = 200;
+const turns = new AsyncLock();
 
-let handover: Promise<void> = Promise.resolve();
-
-export function prepareCapture(): Promise<void> {
-  return handover;
+/** A capture cannot be stopped while it starts, so changes run one by one in the order asked. */
+export function changeSession(change: () => Promise<void>): Promise<void> {
+  return turns.acquire("session", change);
 }
 
-export async function noteCaptureStarted(): Promise<void> {
-  if (Platform.OS !== "ios") return;
-  // A missing cue is no reason to refuse a dictation.
-  await nativeModule()
-    .allowHapticsDuringCapture()
-    .catch((error: unknown) => console.warn("Haptics stay muted while recording.", error));
-}
-
-export function noteCaptureEnded(): void {
-  if (Platform.OS !== "ios") return;
-  handover = new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
-}
-
-/** Call before any playback: a capture leaves the session record-only, and players silent. */
+/**
+ * Call before any playback: a capture leaves iOS's session record-only, and players silent. On
+ * Android `setAudioModeAsync` is not needed, and would switch the speakerphone on.
+ */
 export async function preparePlayback(): Promise<void> {
   if (Platform.OS !== "ios") return;
-  await handover;
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    allowsRecording: false,
-    interruptionMode: "doNotMix",
-  });
+  await changeSession(() =>
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      allowsRecording: false,
+      interruptionMode: "doNotMix",
+    }),
+  );
 }

@@ -1,12 +1,13 @@
-import type { Microphone, MicrophoneListener } from "@dictation/audio";
+import type { Microphone, MicrophoneListener, MicrophoneLoss } from "@dictation/audio";
 import {
   AudioModule,
-  type AudioStream,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from "expo-audio";
 import { Platform } from "react-native";
-import { noteCaptureEnded, noteCaptureStarted, prepareCapture } from "./audioSession";
+import { nativeModule } from "../device/nativeModule";
+import { holdAudioFocus } from "./audioFocus";
+import { changeSession } from "./audioSession";
 
 export const microphone: Microphone = {
   blocksPlayback: Platform.OS === "ios",
@@ -19,24 +20,33 @@ export const microphone: Microphone = {
 
   open(sampleRate: number, listener: MicrophoneListener): () => void {
     const stream = new AudioModule.AudioStream({ sampleRate, channels: 1, encoding: "int16" });
-    const buffers = stream.addListener("audioStreamBuffer", (buffer) =>
-      listener.onSamples(new Int16Array(buffer.data), buffer.sampleRate),
-    );
     let isClosed = false;
-    const started = prepareCapture()
-      .then(() => stream.start())
-      .then(noteCaptureStarted)
-      .catch(() => isClosed || listener.onLost("failed"));
+    // Never from within `open`, whose caller cannot close it yet.
+    const lose = (cause: MicrophoneLoss): void =>
+      void Promise.resolve().then(() => isClosed || listener.onLost(cause));
+    const subscriptions = [
+      nativeModule().addListener("onMicrophoneLost", ({ cause }) => lose(cause)),
+      stream.addListener("audioStreamBuffer", (buffer) =>
+        listener.onSamples(new Int16Array(buffer.data), buffer.sampleRate),
+      ),
+    ];
+    const releaseFocus = holdAudioFocus(() => lose("interrupted"));
+
+    changeSession(async () => {
+      if (isClosed) return;
+      await stream.start();
+      // A missing cue is no reason to refuse a dictation.
+      if (Platform.OS === "ios") nativeModule().allowHapticsDuringCapture().catch(console.warn);
+    }).catch(() => lose("failed"));
+
     return () => {
       isClosed = true;
-      buffers.remove();
-      noteCaptureEnded();
-      void started.then(() => switchOff(stream));
+      for (const subscription of subscriptions) subscription.remove();
+      releaseFocus();
+      void changeSession(async () => {
+        stream.stop();
+        stream.release();
+      });
     };
   },
 };
-
-function switchOff(stream: AudioStream): void {
-  stream.stop();
-  stream.release();
-}

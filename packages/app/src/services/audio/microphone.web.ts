@@ -14,7 +14,8 @@ export const microphone: Microphone = {
       .then(switchOff)
       .then(
         () => true,
-        () => false,
+        // A microphone that is missing or busy is for `open` to report.
+        (error: Error) => error.name !== "NotAllowedError",
       );
   },
 
@@ -40,6 +41,8 @@ export const microphone: Microphone = {
         track.onended = () => isClosed || listener.onLost("unplugged");
         track.onmute = () => isClosed || listener.onLost("interrupted");
       }
+      // Without a tap, as after a reload, a context may start only once the page is capturing.
+      await context.resume();
     }
 
     connect().catch(() => isClosed || listener.onLost("failed"));

@@ -1,9 +1,14 @@
 /** One unbroken run of files on an expo-audio playlist, which tells how the run ended. */
 
 import { type AudioPlaylistStatus, createAudioPlaylist } from "expo-audio";
+import { lendAudioFocus } from "./audioFocus";
 
 /** A start that the system refuses, as during a call, and an unreadable file raise no event. */
 const SILENCE_LIMIT_MS = 3000;
+/** Asking for the position blocks on Android's main thread, so it is reckoned from these reports. */
+const REPORT_MS = 100;
+/** iOS reports no stall, so the reckoning must not run on for long. */
+const LONGEST_RECKONING_MS = 3 * REPORT_MS;
 /** Android rounds positions to milliseconds. */
 const END_MARGIN_SECONDS = 0.01;
 
@@ -23,12 +28,23 @@ export interface Playlist {
 }
 
 /** `uris` must not be empty: Android reports an empty playlist as finished. */
-export function startPlaylist(uris: string[], listener: PlaylistListener): Playlist {
-  const playlist = createAudioPlaylist({ sources: uris.map((uri) => ({ uri })) });
+export function startPlaylist(uris: string[], speed: number, listener: PlaylistListener): Playlist {
+  const playlist = createAudioPlaylist({
+    sources: uris.map((uri) => ({ uri })),
+    updateInterval: REPORT_MS,
+  });
+  let report = { index: 0, seconds: 0, pace: 0, at: 0 };
   let hasSounded = false;
   let silence = setTimeout(listener.onInterrupted, SILENCE_LIMIT_MS);
 
   const subscription = playlist.addListener("playlistStatusUpdate", (status) => {
+    report = {
+      index: status.currentIndex,
+      // iOS gives NaN for a file that has not loaded.
+      seconds: status.currentTime || 0,
+      pace: status.playing && !status.isBuffering ? speed : 0,
+      at: performance.now(),
+    };
     // We never pause, so a pause is the system's: a call, a lost headset or the background.
     const paused = hasSounded && !status.playing && !status.isBuffering;
     if (status.didJustFinish || (paused && isAtEnd(status))) {
@@ -42,15 +58,18 @@ export function startPlaylist(uris: string[], listener: PlaylistListener): Playl
       listener.onAdvanced(status.currentIndex);
     }
   });
+  // Both systems keep the pitch unless they are told otherwise.
+  playlist.playbackRate = speed;
+  const returnFocus = lendAudioFocus();
   playlist.play();
 
   return {
     // Unlike the constructor's sources, this one reaches native code as it is, so no bare string.
     add: (uri) => playlist.add({ uri }),
     position: () => {
-      const { currentIndex, currentTime } = playlist.currentStatus;
-      // iOS gives NaN for a file that has not loaded.
-      return { index: currentIndex, seconds: currentTime || 0 };
+      const { index, seconds, pace, at } = report;
+      const sinceMs = Math.min(performance.now() - at, LONGEST_RECKONING_MS);
+      return { index, seconds: seconds + (pace * sinceMs) / 1000 };
     },
     destroy: () => {
       clearTimeout(silence);
@@ -59,6 +78,7 @@ export function startPlaylist(uris: string[], listener: PlaylistListener): Playl
       playlist.clear();
       playlist.destroy();
       playlist.release();
+      returnFocus();
     },
   };
 }

@@ -20,15 +20,13 @@ interface PlaybackWindow {
 }
 
 export const speaker: Speaker = {
-  async open(sampleRate: number, _speed: number, listener: SpeakerListener): Promise<SpeakerQueue> {
+  async open(sampleRate: number, speed: number, listener: SpeakerListener): Promise<SpeakerQueue> {
     await preparePlayback();
-    return new WindowQueue(sampleRate, listener);
+    return new WindowQueue(sampleRate, speed, listener);
   },
 };
 
 class WindowQueue implements SpeakerQueue {
-  private readonly sampleRate: number;
-  private readonly listener: SpeakerListener;
   /** Those not yet heard to their end. */
   private readonly windows: PlaybackWindow[] = [];
   private playlist: Playlist | null = null;
@@ -38,10 +36,11 @@ class WindowQueue implements SpeakerQueue {
   private heard = 0;
   private closed = false;
 
-  constructor(sampleRate: number, listener: SpeakerListener) {
-    this.sampleRate = sampleRate;
-    this.listener = listener;
-  }
+  constructor(
+    private readonly sampleRate: number,
+    private readonly speed: number,
+    private readonly listener: SpeakerListener,
+  ) {}
 
   async add(samples: Int16Array): Promise<void> {
     const path = `${SCRATCH_FOLDER}/${newId()}.wav`;
@@ -80,6 +79,7 @@ class WindowQueue implements SpeakerQueue {
     this.passed = 0;
     this.playlist = startPlaylist(
       this.windows.map(({ uri }) => uri),
+      this.speed,
       {
         onAdvanced: (count) => this.pass(count),
         onFinished: (count) => {

@@ -1,6 +1,10 @@
+import type { MicrophoneLoss } from "@dictation/audio";
 import { type NativeModule, requireOptionalNativeModule } from "expo";
 
 type DictationNativeEvents = {
+  onMicrophoneLost(event: { cause: MicrophoneLoss }): void;
+  /** Android only. */
+  onAudioFocusLost(event: { claim: number }): void;
   /** iOS only. On Android, expo-network tells of every such change. */
   onPathChanged(): void;
 };
@@ -8,8 +12,14 @@ type DictationNativeEvents = {
 /** The local Expo module `dictation-native`. Files are given as `file://` addresses. */
 declare class DictationNative extends NativeModule<DictationNativeEvents> {
   encodeAac(wavUri: string, outputUri: string, bitrate: number): Promise<void>;
+  /** Makes what was written outlive a power cut. */
+  flushFile(uri: string): Promise<void>;
   /** Whether data may be mobile, also under a VPN or through a hotspot. True while unknown. */
   isMetered(): boolean;
+  /** Android only. Replaces the request before it. False if refused, as during a call. */
+  takeAudioFocus(claim: number): boolean;
+  /** Android only. */
+  releaseAudioFocus(): void;
   /** iOS only. Android's manifest already keeps all our data out of backups. */
   excludeFromBackup(folderUri: string): Promise<void>;
   /** iOS only. Android does not mute haptics. */

@@ -1,5 +1,5 @@
 import type { Disk, GrowingFile } from "@dictation/storage";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, type FileHandle, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { nativeModule } from "../device/nativeModule";
 import type { AdoptFile, ClaimStorage, DiscardFile, LendFile } from "./contracts";
@@ -26,16 +26,21 @@ export const disk: Disk = {
   },
 
   async append(path: string, bytes: Uint8Array): Promise<void> {
-    const file = await disk.openToAppend(path);
-    await file.append(bytes).finally(file.close);
+    const handle = openAtEnd(fileAt(path));
+    await handle.writeBytes(bytes).finally(() => handle.close());
   },
 
   async openToAppend(path: string): Promise<GrowingFile> {
     const file = fileAt(path);
-    if (!file.exists) file.create({ intermediates: true });
-    // Not `file.write`: on iOS it appends with a call that a full disk turns into a crash.
-    const handle = file.open(FileMode.Append);
-    return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+    const handle = openAtEnd(file);
+    return {
+      append: async (bytes) => handle.writeBytes(bytes),
+      async close() {
+        handle.close();
+        // It can take seconds, and fails for a file that has been removed since.
+        void Promise.allSettled([nativeModule().flushFile(file.uri)]);
+      },
+    };
   },
 
   async list(path: string): Promise<string[]> {
@@ -69,6 +74,12 @@ export const lendFile: LendFile = async (path) => ({ uri: fileAt(path).uri, rele
 export const adoptFile: AdoptFile = async (uri, path) => new File(uri).move(writableFileAt(path));
 
 export const discardFile: DiscardFile = (uri) => deleteIfPresent(new File(uri));
+
+/** Not `file.write`: on iOS it appends with a call that a full disk turns into a crash. */
+function openAtEnd(file: File): FileHandle {
+  if (!file.exists) file.create({ intermediates: true });
+  return file.open(FileMode.Append);
+}
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
