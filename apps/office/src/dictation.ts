@@ -32,10 +32,7 @@ export function arrived(
   };
 }
 
-/**
- * The state never goes back, and a blank text keeps the one there is: a desk page may have been
- * opened before recognition finished.
- */
+/** The state never goes back, and a blank text keeps the one there is. */
 export function advanced(held: OfficeDictation, state: OfficeState, text = ""): OfficeDictation {
   const order = officeStateSchema.options;
   const withText = text.trim() ? { ...held, recognizedText: text } : held;
@@ -52,8 +49,15 @@ export function awaitsRecognition(held: OfficeDictation): boolean {
   );
 }
 
-/** A memo is done with its text, and a dictation waits for the secretary, whose text always wins. */
-export function recognized(held: OfficeDictation, text: string): OfficeDictation {
+/**
+ * A memo is done, with its text or without, since no secretary will see to it. A dictation waits
+ * for the secretary, whose text always wins.
+ */
+export function afterRecognition(
+  held: OfficeDictation,
+  { text, error }: { text?: string; error?: string },
+): OfficeDictation {
   if (!awaitsRecognition(held)) return held;
-  return advanced(held, held.kind === "memo" ? "done" : held.state, text);
+  const state = held.kind === "memo" ? "done" : held.state;
+  return { ...advanced(held, state, text), recognitionError: error ?? null };
 }

@@ -1,5 +1,5 @@
 import type { HttpBindings } from "@hono/node-server";
-import type { Provider } from "oidc-provider";
+import type { Adapter, Provider } from "oidc-provider";
 import type { RecognitionQueue } from "./recognition/queue";
 import type { DictationStore } from "./storage/dictationStore";
 import type { Secrets } from "./storage/secrets";
@@ -11,6 +11,7 @@ export interface Office {
   version: string;
   secrets: Secrets;
   provider: Provider;
+  deskSignIns: Adapter;
   store: DictationStore;
   recognition?: RecognitionQueue;
   webRoot?: string;

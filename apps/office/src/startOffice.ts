@@ -53,7 +53,16 @@ export async function startOffice(options: OfficeOptions): Promise<RunningOffice
     const { version, webRoot, recognizer, accessTokenSeconds } = options;
     const provider = createProvider(origin, secrets, tokens, accessTokenSeconds);
     const recognition = recognizer ? await RecognitionQueue.start(recognizer, store) : undefined;
-    const office: Office = { origin, version, secrets, provider, store, recognition, webRoot };
+    const office: Office = {
+      origin,
+      version,
+      secrets,
+      provider,
+      deskSignIns: tokens("DeskSignIn"),
+      store,
+      recognition,
+      webRoot,
+    };
     server.serve(createApp(office));
     return {
       ...office,

@@ -95,8 +95,9 @@ export async function startTestOffice(options: TestOfficeOptions = {}): Promise<
       walkSignIn(new Visitor(office.fetch), running.origin, { userName, password }),
     accessToken: async (userName) =>
       (await redeem(office, await office.authorize(userName))).access_token,
-    setState: (serverId, state, text) =>
-      running.store.update(serverId, (held) => advanced(held, state, text)),
+    async setState(serverId, state, text): Promise<void> {
+      await running.store.update(serverId, (held) => advanced(held, state, text));
+    },
     async stored(): Promise<StoredDictation[]> {
       const { dictations, damaged } = await running.store.list();
       if (damaged.length > 0) throw new Error(`Damaged folders: ${damaged.join(", ")}`);

@@ -1,6 +1,7 @@
 export * from "./address";
 export * from "./domain";
 export * from "./limits";
+export * from "./subject";
 export * from "./text";
 export * from "./version";
 export * from "./wire";

@@ -13,6 +13,8 @@ import {
   stateChip,
   time,
 } from "./parts";
+import { SAVE_SCRIPT_FILE } from "./saveScript";
+import { textHash } from "./textChange";
 
 function details(held: OfficeDictation): Html {
   const { author, recipient, template } = namesOf(held);
@@ -54,34 +56,52 @@ function recognitionNote(held: OfficeDictation, hasRecognizer: boolean): Html | 
   return awaitsRecognition(held) && html`<p class="muted">${note}</p>`;
 }
 
-function textForm(held: OfficeDictation, hasRecognizer: boolean): Html {
+function newerText({ recognizedText }: OfficeDictation): Html {
+  return html`<p class="error" role="alert">
+      Not saved: the text changed after you opened this page, and now reads as below. Save again to
+      replace it with yours.
+    </p>
+    <blockquote>${recognizedText}</blockquote>`;
+}
+
+function textForm(held: OfficeDictation, hasRecognizer: boolean, unsavedText?: string): Html {
   // Browsers drop one line break at the start of a text area.
-  const text = `\n${held.recognizedText ?? ""}`;
-  return html`<form class="card" method="post">
+  const text = `\n${unsavedText ?? held.recognizedText ?? ""}`;
+  return html`<form class="card" method="post" autocomplete="off">
     <label for="text">Text</label>
     <textarea id="text" name="text" rows="8">${text}</textarea>
-    ${recognitionNote(held, hasRecognizer)}
+    <input type="hidden" name="seen" value="${textHash(held.recognizedText)}" />
+    ${unsavedText ? newerText(held) : recognitionNote(held, hasRecognizer)}
     <div class="actions">
       ${held.state !== "done" && html`<button name="state" value="in_progress">Set in progress</button>`}
       <button class="main" name="state" value="done">Set done</button>
     </div>
+    <p><output id="outcome"></output></p>
   </form>`;
 }
 
-export function dictationPage(held: OfficeDictation, hasRecognizer: boolean): Html {
+/** `unsavedText` came from a stale page, and goes back into the form. */
+export function dictationPage(
+  held: OfficeDictation,
+  hasRecognizer: boolean,
+  unsavedText?: string,
+): Html {
   return page(
     DESK_TITLE,
     html`<header class="row"><a href="${DESK_PATH}">All dictations</a></header>
-      <div class="row">
+      <div id="heading" class="row">
         <h1>${held.title}</h1>
         ${priorityChip(held)}${stateChip(held.state)}
       </div>
       <audio controls aria-label="Recording" src="${dictationPath(held)}/${AUDIO_FILE}"></audio>
-      ${details(held)} ${textForm(held, hasRecognizer)}
-      ${held.attachments.length > 0 && photos(held)}
-      <h2>History</h2>
-      <ul>
-        ${held.events.map(({ state, at }) => html`<li class="card row">${stateChip(state)}${time(at)}</li>`)}
-      </ul>`,
+      <div id="work">
+        ${details(held)} ${textForm(held, hasRecognizer, unsavedText)}
+        ${held.attachments.length > 0 && photos(held)}
+        <h2>History</h2>
+        <ul>
+          ${held.events.map(({ state, at }) => html`<li class="card row">${stateChip(state)}${time(at)}</li>`)}
+        </ul>
+      </div>
+      <script type="module" src="${DESK_PATH}/${SAVE_SCRIPT_FILE}"></script>`,
   );
 }

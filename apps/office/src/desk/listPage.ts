@@ -1,3 +1,4 @@
+import { subjectOf } from "@dictation/protocol";
 import { html } from "hono/html";
 import type { OfficeDictation } from "../dictation";
 import { page, type Html } from "../pages/layout";
@@ -14,9 +15,11 @@ import {
 
 function card(held: OfficeDictation): Html {
   const { author, recipient } = namesOf(held);
+  const subject = subjectOf(held);
   return html`<li>
     <a class="card" href="${dictationPath(held)}">
       <span class="row"><strong>${held.title}</strong>${priorityChip(held)}</span>
+      ${subject && html`<span class="lines">${subject}</span>`}
       <span class="muted">${author} to ${recipient} · ${lengthOf(held)}</span>
       <span class="row">${stateChip(held.state)}${time(held.receivedAt)}</span>
     </a>

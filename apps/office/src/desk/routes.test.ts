@@ -1,6 +1,6 @@
 import { rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { afterAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import { deskVisitor } from "../../testing/deskVisitor";
 import { call, deliver, jpegLike, outcomeOf, sampleUpload } from "../../testing/sampleUpload";
 import { startTestOffice } from "../../testing/testOffice";
@@ -15,6 +15,10 @@ afterAll(() => office.stop());
 const read = async (url: string): Promise<string> => (await secretary.open(url)).response.text();
 const statusOf = (serverId: string): Promise<object> =>
   outcomeOf(call(office, lawyer, `GET /dictations/${serverId}`));
+const hiddenFieldsIn = (page: string): Record<string, string> =>
+  Object.fromEntries(
+    [...page.matchAll(/"hidden" name="(\w+)" value="([^"]*)"/g)].map((it) => it.slice(1)),
+  );
 
 test("only the signed-in secretary sees or changes anything", async () => {
   const serverId = await deliver(office, await sampleUpload());
@@ -91,6 +95,65 @@ test("the secretary's state and text reach the author, and a stale page undoes n
     state: "done",
     recognizedText: "Dear Sir,\nthank you.",
   });
+});
+
+test("a stale page replaces no text that it has not shown, and gets its own typing back", async () => {
+  const serverId = await deliver(office, await sampleUpload());
+  const page = `${desk}/dictations/${serverId}`;
+  await office.setState(serverId, "in_progress", "Heard");
+  const stale = hiddenFieldsIn(await read(page));
+  await secretary.submit(page, { ...stale, state: "done", text: "Finished" });
+
+  await secretary.submit(page, { ...stale, state: "done", text: "Heard" });
+  const { response } = await secretary.submit(page, { ...stale, state: "done", text: "Other" });
+  expect(await statusOf(serverId)).toMatchObject({ recognizedText: "Finished" });
+  const refusal = await response.text();
+  expect(refusal).toMatch(/Other<\/textarea>.*Not saved.*Finished/s);
+
+  await secretary.submit(page, { ...hiddenFieldsIn(refusal), state: "done", text: "Other" });
+  expect(await statusOf(serverId)).toMatchObject({ recognizedText: "Other" });
+});
+
+test("text posted after the sign-in has lapsed is saved by the next sign-in", async () => {
+  const serverId = await deliver(office, await sampleUpload());
+  const page = `${desk}/dictations/${serverId}`;
+  const visitor = await deskVisitor(office);
+  const clock = vi.spyOn(Date, "now").mockReturnValue(Date.now() + 13 * 3_600_000);
+  let { response } = await visitor.submit(page, { state: "done", text: "Dear Sir,\r\nthanks." });
+  clock.mockRestore();
+  await visitor.submit(`${desk}/sign-out`, {});
+
+  for (const password of ["mistyped", office.password]) {
+    expect(await statusOf(serverId)).toMatchObject({ recognizedText: null });
+    const kept = hiddenFieldsIn(await response.text());
+    ({ response } = await visitor.submit(page, { ...kept, userName: "secretary", password }));
+  }
+  expect(await statusOf(serverId)).toMatchObject({
+    state: "done",
+    recognizedText: "Dear Sir,\nthanks.",
+  });
+});
+
+test("Sign out ends the cookie itself, and no other sign-in", async () => {
+  const fetch = vi.fn(office.fetch);
+  const visitor = await deskVisitor({ ...office, fetch });
+  const signedInRequest = fetch.mock.lastCall!;
+  expect((await office.fetch(...signedInRequest)).status).toBe(200);
+  await visitor.submit(`${desk}/sign-out`, {});
+  await office.restart();
+  expect((await office.fetch(...signedInRequest)).status).toBe(303);
+  expect((await secretary.open(desk)).url.href).toBe(desk);
+});
+
+test("a row shows the time of day, and the barcode or else the first field", async () => {
+  const fields = [{ label: "Client", value: "Okonkwo" }];
+  await deliver(office, await sampleUpload({ title: "Scanned", fields, barcode: "2027/A14" }));
+  await deliver(office, await sampleUpload({ title: "Typed", fields, barcode: null }));
+  const rows = (await read(desk)).split("<li>");
+  expect(rows.find((row) => row.includes("Scanned"))).toMatch(/2027\/A14.*\d\d:\d\d<\/time>/s);
+  expect(rows.filter((row) => row.includes("Client: Okonkwo"))).toEqual([
+    expect.stringContaining("Typed"),
+  ]);
 });
 
 test("a form posted from another site changes nothing", async () => {

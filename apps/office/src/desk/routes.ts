@@ -1,11 +1,9 @@
 /** The secretary's desk: list, listen, read the details, and set the state and the text. */
 
 import { join } from "node:path";
-import { officeStateSchema } from "@dictation/protocol";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
-import { z } from "zod";
-import { advanced, type OfficeDictation } from "../dictation";
+import type { OfficeDictation } from "../dictation";
 import type { Office } from "../office";
 import { deskHeaders, errorPage, formGuard } from "../pages/guards";
 import { Refusal, unknownDictation } from "../refusal";
@@ -14,17 +12,12 @@ import { deskAccess } from "./access";
 import { dictationPage } from "./dictationPage";
 import { listPage } from "./listPage";
 import { dictationPath } from "./parts";
+import { SAVE_SCRIPT, SAVE_SCRIPT_FILE } from "./saveScript";
+import { textChangeSchema, withTextChange } from "./textChange";
 
-const changeSchema = z.object({
-  state: officeStateSchema.exclude(["sent"]),
-  // Forms send every line break as CRLF.
-  text: z
-    .string()
-    .default("")
-    .transform((text) => text.replaceAll("\r\n", "\n")),
-});
-
-export function deskRoutes({ store, secrets, recognition }: Office): Hono {
+export function deskRoutes(office: Office): Hono {
+  const { store } = office;
+  const hasRecognizer = Boolean(office.recognition);
   const routes = new Hono();
 
   async function held(serverId: string): Promise<OfficeDictation> {
@@ -37,23 +30,28 @@ export function deskRoutes({ store, secrets, recognition }: Office): Hono {
     c.header("Cache-Control", "no-store");
     return next();
   });
-  routes.route("/", deskAccess(secrets));
+  routes.route("/", deskAccess(office));
 
   routes.get("/", async (c) => {
     const { dictations, damaged } = await store.list();
     return c.html(listPage(dictations, damaged));
   });
 
+  routes.get(`/${SAVE_SCRIPT_FILE}`, (c) =>
+    c.body(SAVE_SCRIPT, 200, { "Content-Type": "text/javascript" }),
+  );
+
   routes.get("/dictations/:serverId", async (c) =>
-    c.html(dictationPage(await held(c.req.param("serverId")), Boolean(recognition))),
+    c.html(dictationPage(await held(c.req.param("serverId")), hasRecognizer)),
   );
 
   routes.post("/dictations/:serverId", async (c) => {
     const dictation = await held(c.req.param("serverId"));
-    const { data: change } = changeSchema.safeParse(await c.req.parseBody());
+    const { data: change } = textChangeSchema.safeParse(await c.req.parseBody());
     if (!change) throw new Refusal(400, "bad_form", 'Choose "Set in progress" or "Set done".');
-    await store.update(dictation.serverId, (it) => advanced(it, change.state, change.text));
-    return c.redirect(dictationPath(dictation), 303);
+    const isSaved = await store.update(dictation.serverId, (it) => withTextChange(it, change));
+    if (isSaved) return c.redirect(dictationPath(dictation), 303);
+    return c.html(dictationPage(await held(dictation.serverId), hasRecognizer, change.text), 409);
   });
 
   routes.get("/dictations/:serverId/:file", async (c, next) => {

@@ -36,7 +36,7 @@ function headersWith(policy: Policy): MiddlewareHandler {
   });
 }
 
-export const deskHeaders = headersWith({});
+export const deskHeaders = headersWith({ scriptSrc: [SELF] });
 
 /** Browsers hold a form's redirects to `form-action`, and the last one leads to the phone app. */
 export const signInHeaders = headersWith({

@@ -6,14 +6,23 @@ interface SignInPageProps {
   cancellable?: boolean;
   userName?: string;
   error?: string;
+  /** The fields of another form, which are posted again with the password. */
+  kept?: Record<string, unknown>;
 }
 
 /** Serves both the app's sign-in and the desk's. The form posts to the address that showed it. */
-export function signInPage({ heading, cancellable, userName, error }: SignInPageProps): Html {
+export function signInPage({
+  heading,
+  cancellable,
+  userName,
+  error,
+  kept = {},
+}: SignInPageProps): Html {
   return page(
     `Sign in · ${heading}`,
     html`<form class="card narrow" method="post">
       <h1>${heading}</h1>
+      ${Object.entries(kept).map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
       <label for="userName">User name</label>
       <input
         id="userName"

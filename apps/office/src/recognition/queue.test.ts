@@ -4,7 +4,7 @@ import { deskVisitor } from "../../testing/deskVisitor";
 import { nodeCommand } from "../../testing/nodeCommand";
 import { AS_MEMO, deliver, sampleUpload } from "../../testing/sampleUpload";
 import { startTestOffice, type TestOffice } from "../../testing/testOffice";
-import { advanced, arrived, recognized, type OfficeDictation } from "../dictation";
+import { advanced, afterRecognition, arrived, type OfficeDictation } from "../dictation";
 
 const ECHO_ARGUMENTS = nodeCommand("console.log(process.argv.slice(1).join())");
 const PATIENTLY = { timeout: 30_000 };
@@ -42,13 +42,13 @@ test("recognition holds up no receipt, and is taken up again after a restart", a
   await expect.poll(() => held(memo), PATIENTLY).toMatchObject({ state: "done" });
 });
 
-test("a failure shows at the desk and gives no text", async () => {
+test("a failure ends a memo as done with no text, and shows at the desk", async () => {
   const recognizer = nodeCommand("console.log('half'); console.error('no model'); process.exit(3)");
   office = await startTestOffice({ recognizer });
   const memo = await deliver(office, await sampleUpload(AS_MEMO));
   await expect
     .poll(() => held(memo), PATIENTLY)
-    .toMatchObject({ state: "sent", recognizedText: null, recognitionError: expect.any(String) });
+    .toMatchObject({ state: "done", recognizedText: null, recognitionError: expect.any(String) });
   const { response } = await (
     await deskVisitor(office)
   ).open(`${office.url}/desk/dictations/${memo}`);
@@ -58,5 +58,5 @@ test("a failure shows at the desk and gives no text", async () => {
 test("late recognition never replaces what the secretary has typed", async () => {
   const { metadata } = await sampleUpload({ recognize: true });
   const typed = advanced(arrived(metadata, "id", "hash"), "in_progress", "Typed");
-  expect(recognized(typed, "Heard")).toEqual(typed);
+  expect(afterRecognition(typed, { text: "Heard" })).toEqual(typed);
 });

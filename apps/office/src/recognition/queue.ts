@@ -1,7 +1,7 @@
 /** Recognizes dictations in the background, one at a time. */
 
 import { join } from "node:path";
-import { awaitsRecognition, recognized, type OfficeDictation } from "../dictation";
+import { afterRecognition, awaitsRecognition, type OfficeDictation } from "../dictation";
 import { AUDIO_FILE, type DictationStore } from "../storage/dictationStore";
 import { runRecognizer } from "./recognizer";
 
@@ -51,12 +51,12 @@ export class RecognitionQueue {
         timeoutMs: START_UP_MS + SLOWEST_REAL_TIME_FACTOR * next.durationMs,
         signal,
       });
-      await this.#store.update(next.serverId, (held) => recognized(held, text));
+      await this.#store.update(next.serverId, (held) => afterRecognition(held, { text }));
     } catch (error) {
       // A shutdown is no failure: the next start takes the dictation up again.
       if (signal.aborted) return;
-      const recognitionError = (error as Error).message;
-      await this.#store.update(next.serverId, (held) => ({ ...held, recognitionError }));
+      const { message } = error as Error;
+      await this.#store.update(next.serverId, (held) => afterRecognition(held, { error: message }));
     }
   }
 }

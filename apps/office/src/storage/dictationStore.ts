@@ -90,11 +90,17 @@ export class DictationStore {
     }
   }
 
-  update(serverId: string, change: (held: OfficeDictation) => OfficeDictation): Promise<void> {
+  /** Resolves to false, and writes nothing, if `change` returns null. */
+  update(
+    serverId: string,
+    change: (held: OfficeDictation) => OfficeDictation | null,
+  ): Promise<boolean> {
     return this.#lock.acquire(serverId, async () => {
       const held = await this.find(serverId);
       if (!held) throw new Error(`The office holds no dictation ${serverId}.`);
-      await writeJson(join(this.folderOf(serverId), METADATA_FILE), change(held));
+      const changed = change(held);
+      if (changed) await writeJson(join(this.folderOf(serverId), METADATA_FILE), changed);
+      return changed !== null;
     });
   }
 }
