@@ -56,15 +56,21 @@ function runsOf(pieces: [number, number][], slack: number): [number, number][] {
   return runs;
 }
 
-/** One grey frame of a QR code, in the format that Chromium's fake camera plays. */
+const [WIDTH, HEIGHT] = [640, 480];
+
+/** One black and white frame, in the format that Chromium's fake camera plays. */
+export function stillVideo(isDark: (x: number, y: number) => boolean | undefined): Buffer {
+  const luma = new Uint8Array(WIDTH * HEIGHT).map((_, i) =>
+    isDark(i % WIDTH, Math.floor(i / WIDTH)) ? 16 : 235,
+  );
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  return Buffer.concat([Buffer.from(header), luma, Buffer.alloc((WIDTH * HEIGHT) / 2, 128)]);
+}
+
 export function qrVideo(text: string): Buffer {
-  const [width, height, dot] = [640, 480, 8];
+  const dot = 8;
   const { data, size } = encode(text, { border: 4 });
   const cell = (position: number, extent: number): number =>
     Math.floor((position - extent / 2) / dot + size / 2);
-  const luma = new Uint8Array(width * height).map((_, i) =>
-    data[cell(Math.floor(i / width), height)]?.[cell(i % width, width)] ? 16 : 235,
-  );
-  const header = `YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
-  return Buffer.concat([Buffer.from(header), luma, Buffer.alloc((width * height) / 2, 128)]);
+  return stillVideo((x, y) => data[cell(y, HEIGHT)]?.[cell(x, WIDTH)]);
 }

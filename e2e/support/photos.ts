@@ -30,6 +30,20 @@ export async function cameraPhoto(page, width, height) {
   return { name: "photo.jpg", mimeType: "image/jpeg", buffer };
 }
 
+/** A PNG whose left half is black, and whose right half is transparent. */
+export async function seeThroughPng(page) {
+  const address = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 64, height: 64 });
+    canvas.getContext("2d").fillRect(0, 0, 32, 64);
+    return canvas.toDataURL();
+  });
+  return {
+    name: "signature.png",
+    mimeType: "image/png",
+    buffer: Buffer.from(address.split(",")[1], "base64"),
+  };
+}
+
 export async function choosePhotos(author, files) {
   const [chooser] = await Promise.all([
     author.page.waitForEvent("filechooser"),

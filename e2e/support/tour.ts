@@ -36,13 +36,17 @@ export async function tour(author, look) {
     .fill("Two copies, please, and a short cover note for the client.");
   await look("details");
   await author.tap("Scan barcode");
-  await author.button("Use this code").waitFor();
+  await author.button(/Use this code$/).waitFor();
   await look("scanner");
-  await author.tap("Use this code");
+  await author.tap(/Use this code$/);
   await choosePhotos(author, Array(2).fill(await cameraPhoto(page, 80, 60)));
-  await author.button("Delete photo 2").waitFor();
+  await author.button("Photo 2").waitFor();
   await author.field("Vocabulary").scrollIntoViewIfNeeded();
   await look("details-photos");
+  await author.tap("Photo 2");
+  await author.button("Delete").waitFor();
+  await look("photo");
+  await author.tap("Back");
 
   await author.tap("Back");
   await author.goTo(2);

@@ -26,8 +26,10 @@ export default function AccountLayout(): ReactNode {
         {/* A swipe across the waveform scrubs; only one from the edge goes back. */}
         <Stack.Screen name={RECORDER} options={{ title: "", fullScreenGestureEnabled: false }} />
         <Stack.Screen name="draft/[id]/details" options={{ title: "Details" }} />
+        <Stack.Screen name="draft/[id]/scan" options={{ title: "Scan barcode" }} />
         <Stack.Screen name="draft/[id]/send" options={{ title: "Send" }} />
         <Stack.Screen name="dictation/[id]" options={{ title: "" }} />
+        <Stack.Screen name="photo/[id]/[photoId]" options={{ title: "Photo" }} />
       </Stack>
     </AccountFrame>
   );

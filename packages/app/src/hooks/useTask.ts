@@ -1,5 +1,6 @@
-import { useEffect, useId, useRef, useState } from "react";
-import { clearProblem, reportOutcome, type Cause } from "../state/session/problems";
+import { useRef, useState } from "react";
+import { reportOutcome, type Cause } from "../state/session/problems";
+import { useOwnCause } from "./useProblem";
 
 /**
  * For a button that starts slow work. Taps while it runs are ignored, and a failure is shown until
@@ -11,8 +12,7 @@ export function useTask(
   const [busy, setBusy] = useState(false);
   // A second tap can come before the render that disables the button.
   const running = useRef(false);
-  const own: Cause = `task ${useId()}`;
-  useEffect(() => () => clearProblem(own), [own]);
+  const own = useOwnCause();
 
   function run(task: () => Promise<unknown>): void {
     if (running.current) return;

@@ -1,90 +1,76 @@
 import { checkSend, type Dictation } from "@dictation/delivery";
-import { LIMITS, VOCABULARY_NAMES, type Vocabulary } from "@dictation/protocol";
+import { LIMITS } from "@dictation/protocol";
 import type { ReactNode } from "react";
 import { BarcodeField } from "../components/details/BarcodeField";
 import { PhotoEditor } from "../components/details/Photos";
 import { LeaveTo } from "../components/shell/LeaveTo";
 import { useLinked } from "../hooks/useAccount";
 import { useRouteDictation } from "../hooks/useDictations";
+import { useDraftForm } from "../hooks/useDraftForm";
 import { useNow } from "../hooks/useNow";
-import { recipientName } from "../state/dictations/labels";
-import { reportProblem } from "../state/session/problems";
+import { optionsFor } from "../state/dictations/labels";
 import { Choice } from "../ui/Choice";
-import { SavingField } from "../ui/Field";
+import { Field } from "../ui/Field";
 import { Group, SwitchRow } from "../ui/Group";
 import { Page } from "../ui/Page";
 
 export default function Details(): ReactNode {
   const draft = useRouteDictation();
   return draft?.state === "draft" ? (
-    <DetailsForm key={draft.id} draft={draft} />
+    <DetailsForm key={draft.id} saved={draft} />
   ) : (
     <LeaveTo tab="/" />
   );
 }
 
-function DetailsForm({ draft }: { draft: Dictation }): ReactNode {
-  const {
-    account: { dictations },
-    pairing,
-  } = useLinked();
-  const { recipients } = pairing.profile;
-  const { problems } = checkSend(draft, recipients, useNow());
+function DetailsForm({ saved }: { saved: Dictation }): ReactNode {
+  const { pairing } = useLinked();
+  const { draft, type, choose } = useDraftForm(saved);
+  const { recipients, vocabularies } = optionsFor(draft, pairing);
+  const { problems } = checkSend(draft, pairing.profile.recipients, useNow());
   const errorFor = (field: keyof Dictation): string | undefined =>
     problems.find((it) => it.field === field)?.message;
-  const save = (changes: Partial<Dictation>): Promise<unknown> =>
-    dictations.editDraft(draft.id, () => changes).catch(reportProblem);
-
-  function saveField(index: number, value: string): void {
-    dictations
-      .editDraft(draft.id, ({ fields }) => ({
-        fields: fields.map((it, i) => (i === index ? { ...it, value } : it)),
-      }))
-      .catch(reportProblem);
-  }
-
-  // A value that the office has dropped stays listed, or the picker would seem to show another.
-  const recipientIds = new Set(["", ...recipients.map(({ id }) => id), draft.recipientId ?? ""]);
-  const vocabularies = new Set<Vocabulary>(["none", ...pairing.vocabularies, draft.vocabulary]);
 
   return (
     <Page>
-      <SavingField
+      <Field
         label="Title"
-        initial={draft.title}
+        value={draft.title}
         error={errorFor("title")}
-        onSave={(title) => save({ title, titleTyped: true })}
+        onChangeText={(title) => type({ title, titleTyped: true })}
       />
       <Choice
         label="Recipient"
-        options={[...recipientIds].map((value) => ({
-          value,
-          label: recipientName(recipients, value),
-        }))}
+        options={recipients}
         value={draft.recipientId ?? ""}
         error={draft.recipientId ? errorFor("recipientId") : undefined}
-        onChange={(recipientId) => save({ recipientId: recipientId || null })}
+        onChange={(recipientId) => choose({ recipientId: recipientId || null })}
       />
-      <SavingField
+      <Field
         multiline
+        tall
         label="Work instruction"
-        initial={draft.instruction}
+        value={draft.instruction}
         error={errorFor("instruction")}
-        onSave={(instruction) => save({ instruction })}
+        onChangeText={(instruction) => type({ instruction })}
       />
       {draft.fields.map(({ label, value }, index) => (
-        <SavingField
+        <Field
           key={index}
           label={label}
-          initial={value}
+          value={value}
           error={value.length > LIMITS.fieldLength ? errorFor("fields") : null}
-          onSave={(typed) => saveField(index, typed)}
+          onChangeText={(text) =>
+            type({
+              fields: draft.fields.map((it, i) => (i === index ? { label, value: text } : it)),
+            })
+          }
         />
       ))}
       <BarcodeField
-        initial={draft.barcode}
+        draft={draft}
         error={errorFor("barcode")}
-        onSave={(barcode) => save({ barcode })}
+        onChange={(barcode) => type({ barcode })}
       />
       <PhotoEditor draft={draft} />
       <Group>
@@ -92,14 +78,14 @@ function DetailsForm({ draft }: { draft: Dictation }): ReactNode {
           icon="text-recognition"
           label="Recognize speech"
           value={draft.recognize}
-          onChange={(recognize) => save({ recognize })}
+          onChange={(recognize) => choose({ recognize })}
         />
       </Group>
       <Choice
         label="Vocabulary"
-        options={[...vocabularies].map((value) => ({ value, label: VOCABULARY_NAMES[value] }))}
+        options={vocabularies}
         value={draft.vocabulary}
-        onChange={(vocabulary) => save({ vocabulary })}
+        onChange={(vocabulary) => choose({ vocabulary })}
       />
     </Page>
   );

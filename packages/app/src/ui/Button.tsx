@@ -15,12 +15,14 @@ interface ButtonProps extends TapProps {
   label: string;
   icon?: IconName;
   look?: keyof typeof LOOKS;
+  /** Shares the room that is left in a row. */
+  fill?: boolean;
 }
 
-export function Button({ label, icon, look = "main", ...tap }: ButtonProps): ReactNode {
+export function Button({ label, icon, look = "main", fill, ...tap }: ButtonProps): ReactNode {
   const { ground, ink } = LOOKS[look];
   return (
-    <Tap aria-label={label} {...tap} style={styles.button(ground)}>
+    <Tap aria-label={label} {...tap} style={[styles.button(ground), fill && styles.fill]}>
       {icon && <Icon name={icon} color={ink} />}
       <Txt kind="title" color={ink} centered style={styles.label}>
         {label}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors[ground],
   }),
+  fill: { flexGrow: 1 },
   label: { flexShrink: 1 },
   icon: { alignItems: "center" },
 }));

@@ -9,10 +9,13 @@ import { Button } from "./Button";
 import type { Question } from "./confirmTypes";
 import { Txt } from "./Txt";
 
-const question$ = observable<Question | null>(null);
+/** Without an action it only explains. */
+type Shown = Omit<Question, "action"> & Partial<Question>;
+
+const question$ = observable<Shown | null>(null);
 let answer: (agreed: boolean) => void;
 
-export function confirm(question: Question): Promise<boolean> {
+export function confirm(question: Shown): Promise<boolean> {
   question$.set(question);
   return new Promise<boolean>((resolve) => (answer = resolve)).finally(() => question$.set(null));
 }
@@ -28,8 +31,14 @@ export function ConfirmHost(): ReactNode {
             {question.title}
           </Txt>
           <Txt color="muted">{question.message}</Txt>
-          <Button look="soft" label="Cancel" onPress={() => answer(false)} />
-          <Button look="danger" label={question.action} onPress={() => answer(true)} />
+          <Button
+            look="soft"
+            label={question.action ? "Cancel" : "OK"}
+            onPress={() => answer(false)}
+          />
+          {question.action ? (
+            <Button look="danger" label={question.action} onPress={() => answer(true)} />
+          ) : null}
         </View>
       </View>
     </Modal>

@@ -9,9 +9,11 @@ type FieldProps = TextInputProps & {
   hint?: string;
   error?: string | null;
   beside?: ReactNode;
+  /** Invites several lines. Any multiline field grows with its text. */
+  tall?: boolean;
 };
 
-export function Field({ label, hint, error, beside, ...input }: FieldProps): ReactNode {
+export function Field({ label, hint, error, beside, tall, ...input }: FieldProps): ReactNode {
   const { colors } = useUnistyles().theme;
   const [focused, setFocused] = useState(false);
   const restingEdge = error ? "error" : "line";
@@ -22,32 +24,19 @@ export function Field({ label, hint, error, beside, ...input }: FieldProps): Rea
           aria-label={label}
           placeholderTextColor={colors.muted}
           {...input}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.input(focused ? "accent" : restingEdge), input.multiline && styles.tall]}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input(focused ? "accent" : restingEdge), tall && styles.tall]}
         />
         {beside}
       </Line>
     </Labelled>
-  );
-}
-
-/** Saves as the user types. It keeps its own text, since the saved one follows a moment behind. */
-export function SavingField({
-  initial,
-  onSave,
-  ...field
-}: FieldProps & { initial: string; onSave(text: string): void }): ReactNode {
-  const [text, setText] = useState(initial);
-  return (
-    <Field
-      {...field}
-      value={text}
-      onChangeText={(typed) => {
-        setText(typed);
-        onSave(typed);
-      }}
-    />
   );
 }
 
@@ -63,7 +52,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors[edge],
     color: theme.colors.text,
     backgroundColor: theme.colors.field,
-    _web: { outline: "none" },
+    _web: { outline: "none", fieldSizing: "content" },
   }),
   tall: { minHeight: 3 * theme.size.touch, textAlignVertical: "top" },
 }));

@@ -1,4 +1,5 @@
 import { minutesAndSeconds } from "@dictation/protocol";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 
 /** `m:ss.t` */
@@ -17,6 +18,11 @@ export function spanText(samples: number, sampleRate: number): string {
 
 export function dateAndTime(timestamp: string): string {
   return format(timestamp, "d MMM yyyy, HH:mm");
+}
+
+export function dayAndTime(timestamp: string, now: Date): string {
+  const day = ["Today", "Yesterday"][differenceInCalendarDays(now, timestamp)];
+  return day ? `${day} ${format(timestamp, "HH:mm")}` : dateAndTime(timestamp);
 }
 
 export function counted(count: number, noun: string): string {

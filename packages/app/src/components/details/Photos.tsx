@@ -1,86 +1,42 @@
 import type { Attachment, Dictation } from "@dictation/delivery";
-import { messageOf, LIMITS } from "@dictation/protocol";
-import { useEffect, useState, type ReactNode } from "react";
-import { Image, View } from "react-native";
+import { LIMITS } from "@dictation/protocol";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Image, type ImageProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useAccount } from "../../hooks/useAccount";
 import { useFileUri } from "../../hooks/useFileUri";
-import { usePhotosUnderWay } from "../../hooks/usePhotos";
-import { useIsForeground } from "../../hooks/useSession";
-import { deniedSources, pickPhotos, type PhotoSource } from "../../services/device/photoPicker";
+import { usePhotos } from "../../hooks/usePhotos";
+import { useOwnCause } from "../../hooks/useProblem";
 import { platformInfo } from "../../services/device/platformInfo";
-import { NOT_AN_IMAGE } from "../../state/dictations/draftPhotos";
-import { reportProblem } from "../../state/session/problems";
+import { photoHint } from "../../state/dictations/photoWording";
+import { reportOutcome } from "../../state/session/problems";
 import { Button } from "../../ui/Button";
-import { confirm } from "../../ui/Confirm";
-import { counted } from "../../ui/format";
-import { Icon } from "../../ui/Icon";
 import { Labelled, Line } from "../../ui/Layout";
 import { Tap } from "../../ui/Tap";
 
-/** A draft's photos: add from the camera or the library, tap to delete. */
-export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }): ReactNode {
-  const { photos } = useAccount();
-  const underWay = usePhotosUnderWay(id);
-  const foreground = useIsForeground();
-  const [denied, setDenied] = useState({ camera: false, library: false });
-  const room = LIMITS.photos - attachments.length - underWay;
+const SOURCES = [
+  { source: "camera", label: "Take photo", icon: "camera-outline" },
+  { source: "library", label: "Choose photos", icon: "image-outline" },
+] as const;
 
-  useEffect(() => {
-    if (foreground) deniedSources().then(setDenied, reportProblem);
-  }, [foreground]);
-
-  async function add(source: PhotoSource): Promise<void> {
-    const uris = await pickPhotos(source, room).catch((error: unknown) =>
-      Promise.reject(new Error(source === "library" ? NOT_AN_IMAGE : messageOf(error))),
-    );
-    if (uris) return photos.attach(id, uris);
-    setDenied({ ...denied, camera: true });
-    if (!denied.library) await add("library");
-  }
-
-  async function remove(photo: Attachment): Promise<void> {
-    const agreed = await confirm({
-      title: "Delete this photo?",
-      message: "It is removed from this dictation.",
-      action: "Delete",
-    });
-    if (agreed) await photos.remove(id, photo);
-  }
-
-  function hint(): string | undefined {
-    if (underWay > 0) return `Adding ${counted(underWay, "photo")}…`;
-    if (room <= 0) return `Limit reached: a dictation has at most ${LIMITS.photos} photos.`;
-    if (denied.camera) return `Camera access is off. ${platformInfo.permissionHelp}`;
-    if (denied.library) return `Photo library access is off. ${platformInfo.permissionHelp}`;
-  }
-
+export function PhotoEditor({ draft }: { draft: Dictation }): ReactNode {
+  const [status, add] = usePhotos(draft);
+  const cause = useOwnCause();
   return (
-    <Labelled label={`Photos (${attachments.length} of ${LIMITS.photos})`} hint={hint()}>
-      {attachments.length > 0 && (
-        <Line wrap>
-          {attachments.map((photo, index) => (
-            <Tap
-              key={photo.id}
-              aria-label={`Delete photo ${index + 1}`}
-              onPress={() => remove(photo).catch(reportProblem)}
-            >
-              <Thumbnail photo={photo} number={index + 1} />
-              <View style={styles.cross}>
-                <Icon name="close" size={16} />
-              </View>
-            </Tap>
-          ))}
-        </Line>
-      )}
+    <Labelled
+      label={`Photos (${draft.attachments.length} of ${LIMITS.photos})`}
+      hint={photoHint(status, platformInfo.permissionHelp)}
+    >
+      {draft.attachments.length > 0 && <Thumbnails dictation={draft} />}
       <Line wrap>
-        {SOURCES.filter(({ source }) => !denied[source]).map(({ source, ...face }) => (
+        {SOURCES.filter(({ source }) => !status.denied[source]).map(({ source, ...face }) => (
           <Button
             key={source}
+            fill
             look="soft"
             {...face}
-            disabled={room <= 0}
-            onPress={() => add(source).catch(reportProblem)}
+            disabled={status.room <= 0}
+            onPress={() => reportOutcome(cause, add(source))}
           />
         ))}
       </Line>
@@ -88,20 +44,26 @@ export function PhotoEditor({ draft: { id, attachments } }: { draft: Dictation }
   );
 }
 
-const SOURCES = [
-  { source: "camera", label: "Take photo", icon: "camera-outline" },
-  { source: "library", label: "Choose photos", icon: "image-outline" },
-] as const;
-
-export function Thumbnail({ photo, number }: { photo: Attachment; number: number }): ReactNode {
-  const uri = useFileUri(photo.path);
+export function Thumbnails({ dictation }: { dictation: Dictation }): ReactNode {
   return (
-    <View style={styles.frame}>
-      {uri ? (
-        <Image accessible aria-label={`Photo ${number}`} source={{ uri }} style={styles.picture} />
-      ) : null}
-    </View>
+    <Line wrap>
+      {dictation.attachments.map((photo, index) => (
+        <Tap
+          key={photo.id}
+          aria-label={`Photo ${index + 1}`}
+          onPress={() => router.navigate(`/photo/${dictation.id}/${photo.id}`)}
+          style={styles.frame}
+        >
+          <Picture photo={photo} />
+        </Tap>
+      ))}
+    </Line>
   );
+}
+
+export function Picture({ photo, ...image }: ImageProps & { photo: Attachment }): ReactNode {
+  const uri = useFileUri(photo.path);
+  return uri ? <Image {...image} source={{ uri }} style={styles.picture} /> : null;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -110,14 +72,9 @@ const styles = StyleSheet.create((theme) => ({
     height: theme.size.thumbnail,
     overflow: "hidden",
     borderRadius: theme.radius.control,
+    borderWidth: 1,
+    borderColor: theme.colors.line,
     backgroundColor: theme.colors.well,
   },
   picture: { flex: 1 },
-  cross: {
-    position: "absolute",
-    top: theme.space.xs,
-    right: theme.space.xs,
-    borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.card,
-  },
 }));

@@ -5,22 +5,31 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "../../hooks/useAccount";
 import { useRecipientName } from "../../hooks/useDelivery";
-import { reportProblem } from "../../state/session/problems";
+import { reportOutcome } from "../../state/session/problems";
 import { Icon, type IconName } from "../../ui/Icon";
 import { Line } from "../../ui/Layout";
 import { TIGHT_TEXT, Txt } from "../../ui/Txt";
 import { Key } from "./Key";
 
-/** Whom the dictation is for and about, with the way to its details and its priority. */
+/** Whom the dictation is for and about, with keys for its barcode, its priority and its details. */
 export function DraftBar({ draft }: { draft: Dictation }): ReactNode {
   const { dictations } = useAccount();
-  const { id, priority, barcode } = draft;
+  const { id, kind, priority, barcode } = draft;
+  const recipient = useRecipientName(draft);
+  // A memo goes to its author, with no details.
+  if (kind === "memo") return null;
   return (
     <View style={styles.bar}>
       <View style={styles.facts}>
-        <Fact icon="account-outline" text={useRecipientName(draft)} />
-        {barcode ? <Fact icon="barcode" text={barcode} /> : null}
+        <Fact icon="account-outline" text={recipient} />
+        {barcode ? <Fact icon="barcode" text={barcode.replaceAll("\n", " ↵ ")} /> : null}
       </View>
+      <Key
+        label="Scan barcode"
+        caption="Scan"
+        icon="barcode-scan"
+        onPress={() => router.navigate(`/draft/${id}/scan`)}
+      />
       <Key
         role="switch"
         aria-checked={priority}
@@ -28,7 +37,10 @@ export function DraftBar({ draft }: { draft: Dictation }): ReactNode {
         icon={priority ? "flag" : "flag-outline"}
         ink={priority ? "caution" : "text"}
         onPress={() =>
-          dictations.editDraft(id, (it) => ({ priority: !it.priority })).catch(reportProblem)
+          reportOutcome(
+            "save",
+            dictations.editDraft(id, (it) => ({ priority: !it.priority })),
+          )
         }
       />
       <Key
@@ -60,5 +72,5 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: theme.space.sm },
-  facts: { flex: 3.5 },
+  facts: { flex: 3 },
 }));

@@ -5,8 +5,8 @@ import { useLinked } from "../../hooks/useAccount";
 import { useRecipientName } from "../../hooks/useDelivery";
 import { officeName } from "../../ui/format";
 import { FactRow, Group } from "../../ui/Group";
-import { Labelled, Line } from "../../ui/Layout";
-import { Thumbnail } from "../details/Photos";
+import { Labelled } from "../../ui/Layout";
+import { Thumbnails } from "../details/Photos";
 
 /** All that goes to the office with the audio, and where it goes. */
 export function Summary({ dictation }: { dictation: Dictation }): ReactNode {
@@ -33,11 +33,7 @@ export function Summary({ dictation }: { dictation: Dictation }): ReactNode {
       </Group>
       {attachments.length > 0 && (
         <Labelled label="Photos">
-          <Line wrap>
-            {attachments.map((photo, index) => (
-              <Thumbnail key={photo.id} photo={photo} number={index + 1} />
-            ))}
-          </Line>
+          <Thumbnails dictation={dictation} />
         </Labelled>
       )}
     </>

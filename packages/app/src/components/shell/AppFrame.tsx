@@ -8,16 +8,32 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useLaunchStage } from "../../hooks/useSession";
 import { isSignInPopup } from "../../services/office/signInPage";
-import { launch } from "../../state/session/launch";
+import { launch, type LaunchStage } from "../../state/session/launch";
 import { ConfirmHost } from "../../ui/Confirm";
 import { Glyphs } from "../../ui/Icon";
 import { Welcome } from "./Welcome";
 
 void SplashScreen.preventAutoHideAsync();
 
+const OBSTACLES: Partial<Record<LaunchStage, { title: string; text: string }>> = {
+  otherTab: {
+    title: "Open in another tab",
+    text: "Close the other tab, and Dictation goes on here.",
+  },
+  needsNewerApp: {
+    title: "Needs a newer app",
+    text: "A newer version saved your office link. Nothing was changed. Update the app to go on.",
+  },
+  failed: {
+    title: "Could not start",
+    text: "Nothing was changed. Close the app and open it again.",
+  },
+};
+
 /** Starts the app, and shows its screens once the stored link is known. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const stage = useLaunchStage();
+  const obstacle = OBSTACLES[stage];
   const {
     theme: { colors },
     rt,
@@ -49,18 +65,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
         <View style={styles.window}>
           <View style={styles.column}>
             {stage === "ready" && children}
-            {stage === "otherTab" && (
-              <Welcome
-                title="Open in another tab"
-                text="Close the other tab, and Dictation goes on here."
-              />
-            )}
-            {stage === "failed" && (
-              <Welcome
-                title="Could not start"
-                text="Nothing was changed. Close the app and open it again."
-              />
-            )}
+            {obstacle && <Welcome {...obstacle} />}
           </View>
         </View>
         <ConfirmHost />

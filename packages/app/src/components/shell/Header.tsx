@@ -43,7 +43,7 @@ export function useHeaderOptions(level: "tab" | "pushed"): NativeStackNavigation
 }
 
 /** A page that was opened by its address has nothing to go back to. */
-function goBack(): void {
+export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

@@ -1,8 +1,8 @@
-import { router, useFocusEffect } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useLeaveTo } from "../../hooks/useLeaveTo";
 
 /** Goes back to a tab, for a screen whose dictation has moved on or is gone. */
 export function LeaveTo({ tab }: { tab: "/" | "/sent" | "/memos" }): ReactNode {
-  useFocusEffect(useCallback(() => router.dismissTo(tab), [tab]));
+  useLeaveTo(tab);
   return null;
 }

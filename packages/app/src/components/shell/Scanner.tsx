@@ -3,54 +3,78 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { Modal, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../../ui/Button";
+import { Line } from "../../ui/Layout";
+import { Page } from "../../ui/Page";
 import { Denied } from "./Denied";
 
 interface ScannerProps extends PropsWithChildren {
   types: BarcodeType[];
   /** Called for each reading. The browser's camera keeps the first function that it is given. */
-  onRead(code: string): void;
+  onRead(code: string, type: string): void;
+  onRestart?(): void;
   onClose(): void;
+  /** Leads to where the code can be typed, if closing does not. */
+  onType?(): void;
 }
 
-/** A full-screen camera over a panel. Without a camera, it sends the user back to typing. */
-export function Scanner({ types, onRead, onClose, children }: ScannerProps): ReactNode {
+/** The camera over a panel that fills downwards, so that nothing in it moves as codes come in. */
+export function ScannerView({
+  types,
+  onRead,
+  onRestart,
+  onClose,
+  onType = onClose,
+  children,
+}: ScannerProps): ReactNode {
   const [permission] = useCameraPermissions({ request: true });
   const [broken, setBroken] = useState(false);
-  const unavailable = broken || permission?.granted === false;
+  if (broken || permission?.granted === false) {
+    return (
+      <Page footer={<Button look="soft" label="Type it instead" onPress={onType} />}>
+        <Denied title="The camera is not available" reason="Scanning needs the camera." />
+      </Page>
+    );
+  }
   return (
-    <Modal aria-label="Scanner" animationType="slide" onRequestClose={onClose}>
-      <View style={styles.screen}>
-        {permission?.granted && !broken ? (
+    <>
+      <View style={styles.camera}>
+        {permission && (
           <CameraView
             style={{ flex: 1 }}
             barcodeScannerSettings={{ barcodeTypes: types }}
             // On Android, `data` is a display form that may leave parts of the code out.
-            onBarcodeScanned={({ raw, data }) => onRead(raw || data)}
+            onBarcodeScanned={({ raw, data, type }) => onRead(raw || data, type)}
             onMountError={() => setBroken(true)}
           />
-        ) : null}
-        <View style={styles.panel}>
-          {unavailable ? (
-            <Denied title="The camera is not available" reason="Scanning needs the camera." />
-          ) : (
-            children
-          )}
-          <Button
-            look="soft"
-            label={unavailable ? "Type it instead" : "Cancel"}
-            onPress={onClose}
-          />
-        </View>
+        )}
+      </View>
+      <Page
+        footer={
+          <Line>
+            <Button fill look="soft" label="Cancel" onPress={onClose} />
+            {onRestart && <Button fill look="soft" label="Scan again" onPress={onRestart} />}
+          </Line>
+        }
+      >
+        <View style={styles.panel}>{children}</View>
+      </Page>
+    </>
+  );
+}
+
+/** The same over the whole screen. */
+export function Scanner(scanner: ScannerProps): ReactNode {
+  return (
+    <Modal aria-label="Scanner" animationType="slide" onRequestClose={scanner.onClose}>
+      <View style={styles.screen}>
+        <ScannerView {...scanner} />
       </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  screen: { flex: 1, justifyContent: "flex-end", backgroundColor: theme.colors.page },
-  panel: {
-    gap: theme.space.md,
-    padding: theme.space.lg,
-    paddingBottom: theme.space.lg + runtime.insets.bottom,
-  },
+  screen: { flex: 1, paddingTop: runtime.insets.top, backgroundColor: theme.colors.page },
+  camera: { flex: 0.6, backgroundColor: theme.colors.well },
+  panel: { gap: theme.space.sm },
 }));

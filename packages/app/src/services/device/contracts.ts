@@ -11,3 +11,21 @@ export interface PlatformInfo {
   /** Tells the user where to grant a permission that was denied. */
   permissionHelp: string;
 }
+
+export const JPEG_QUALITY = 0.8;
+
+export type PhotoSource = "camera" | "library";
+
+export interface PickedPhoto {
+  uri: string;
+  name?: string | null;
+}
+
+export interface PhotoPicker {
+  /** The sources that the user has said no to. It asks nothing. */
+  deniedSources(): Promise<Record<PhotoSource, boolean>>;
+  /** The picker's own copies, which the caller discards. Null if the camera is not allowed. */
+  pick(source: PhotoSource, most: number): Promise<PickedPhoto[] | null>;
+  /** Always encodes anew: that writes the upright pixels alone, without EXIF and its location. */
+  toSmallJpeg(uri: string): Promise<string>;
+}

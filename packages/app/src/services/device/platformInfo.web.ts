@@ -1,9 +1,7 @@
 import { SIGN_IN } from "@dictation/protocol";
-import { prepareZXingModule } from "barcode-detector";
+import { confirm } from "../../ui/Confirm.web";
+import "./browserDecoder";
 import type { PlatformInfo } from "./contracts";
-
-// The camera's barcode decoder would otherwise come from a public CDN.
-prepareZXingModule({ overrides: { locateFile: () => "/zxing_reader.wasm" } });
 
 export const platformInfo: PlatformInfo = {
   suggestedAddress: location.origin,
@@ -11,9 +9,13 @@ export const platformInfo: PlatformInfo = {
     clientId: SIGN_IN.browser.clientId,
     redirectUri: location.origin + SIGN_IN.browser.redirectPath,
   },
-  openSettings: () =>
-    Promise.reject(
-      new Error("A page cannot open the browser's settings. Use the icon beside the address."),
-    ),
+  // A page cannot open the browser's settings.
+  async openSettings() {
+    await confirm({
+      title: "Allow it in your browser",
+      message:
+        "Tap the icon beside the page's address. Under Permissions or Site settings, set Microphone or Camera to Allow.",
+    });
+  },
   permissionHelp: "Allow it in this site's settings, behind the icon beside the address.",
 };

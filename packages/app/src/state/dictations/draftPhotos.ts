@@ -2,14 +2,12 @@ import type { Attachment } from "@dictation/delivery";
 import { LIMITS } from "@dictation/protocol";
 import { observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
+import type { PickedPhoto } from "../../services/device/contracts";
 import { newId } from "../../services/device/ids";
-import { toSmallJpeg } from "../../services/device/photoPicker";
+import { photoPicker } from "../../services/device/photoPicker";
 import { adoptFile, discardFile, disk } from "../../services/storage/files";
-import { counted } from "../../ui/format";
 import type { Dictations } from "./dictations";
-
-export const NOT_AN_IMAGE =
-  "That file is not an image that can be read. Choose a JPEG or PNG photo.";
+import { leftOutText } from "./photoWording";
 
 /** Attaches photos to one account's drafts. */
 export class DraftPhotos {
@@ -20,23 +18,23 @@ export class DraftPhotos {
   constructor(private readonly dictations: Dictations) {}
 
   /** Attaches every photo that it can, then rejects if there was one that it could not. */
-  attach(id: string, uris: string[]): Promise<void> {
+  attach(id: string, picked: PickedPhoto[]): Promise<void> {
     return this.afterResizing(id, async () => {
-      const failures: unknown[] = [];
-      for (const [index, uri] of uris.entries()) {
-        const left = uris.length - index;
-        if (this.dictations.require(id).attachments.length >= LIMITS.photos) {
-          throw new Error(
-            `A dictation has at most ${LIMITS.photos} photos, so ${counted(left, "photo")} could not be added.`,
-          );
-        }
-        this.underWay$[id]!.set(left);
-        await this.attachOne(id, uri).catch((error: unknown) => failures.push(error));
+      const unreadable: PickedPhoto[] = [];
+      let left = picked.length;
+      for (const photo of picked) {
+        if (this.dictations.require(id).attachments.length >= LIMITS.photos) break;
+        this.underWay$[id]!.set(left--);
+        await photoPicker.toSmallJpeg(photo.uri).then(
+          (jpeg) => this.attachOne(id, jpeg),
+          () => unreadable.push(photo),
+        );
       }
-      if (failures.length > 0) throw failures[0];
+      const problem = leftOutText(unreadable, left);
+      if (problem) throw new Error(problem);
     }).finally(() => {
       this.underWay$[id]!.delete();
-      uris.forEach(discardFile);
+      for (const { uri } of picked) discardFile(uri);
     });
   }
 
@@ -51,10 +49,7 @@ export class DraftPhotos {
     return this.lock.acquire(id, job);
   }
 
-  private async attachOne(draftId: string, uri: string): Promise<void> {
-    const jpeg = await toSmallJpeg(uri).catch((cause: unknown) => {
-      throw new Error(NOT_AN_IMAGE, { cause });
-    });
+  private async attachOne(draftId: string, jpeg: string): Promise<void> {
     const id = newId();
     const path = `${this.dictations.folderOf(draftId)}/photos/${id}.jpg`;
     try {
