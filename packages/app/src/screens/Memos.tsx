@@ -1,22 +1,24 @@
 import { supportsSelfCorrection } from "@dictation/protocol";
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { SentList } from "../components/lists/SentList";
 import { MemoRecorder } from "../components/recorder/MemoRecorder";
 import { TabFooter } from "../components/shell/TabFooter";
 import { useLinked } from "../hooks/useAccount";
+import { useUnsentMemos } from "../hooks/useUnsentMemos";
+import { TOO_OLD_FOR_MEMOS } from "../state/dictations/sendReview";
 import { Button } from "../ui/Button";
 import { Card, Empty } from "../ui/Layout";
 import { Txt } from "../ui/Txt";
 
 export default function Memos(): ReactNode {
   const { serverVersion } = useLinked().pairing.profile;
-  // Native tabs all stay mounted, and a hidden tab must not hold the microphone.
-  const isFocused = useIsFocused();
+  const canRecord = supportsSelfCorrection(serverVersion);
+  const { inRecorder, listed } = useUnsentMemos(canRecord);
   return (
     <>
       <SentList
         list="memos"
+        {...{ leadingIds: listed }}
         empty={
           <Empty
             title="No memos yet."
@@ -25,11 +27,11 @@ export default function Memos(): ReactNode {
         }
       />
       <TabFooter>
-        {supportsSelfCorrection(serverVersion) ? (
-          isFocused && <MemoRecorder />
+        {canRecord ? (
+          <MemoRecorder id={inRecorder} />
         ) : (
           <Card edge="caution">
-            <Txt kind="title">Needs a newer office server</Txt>
+            <Txt kind="title">{TOO_OLD_FOR_MEMOS}</Txt>
             <Txt kind="detail" color="muted">
               Your office runs version {serverVersion}. Ask it about an update.
             </Txt>

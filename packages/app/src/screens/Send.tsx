@@ -1,54 +1,89 @@
-import { checkSend, isInQueue, type Dictation } from "@dictation/delivery";
+import type { Dictation } from "@dictation/delivery";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { DeliveryStatus } from "../components/sent/DeliveryStatus";
 import { Summary } from "../components/sent/Summary";
 import { LeaveTo } from "../components/shell/LeaveTo";
 import { useLinked } from "../hooks/useAccount";
 import { useSendProgress } from "../hooks/useDelivery";
 import { useRouteDictation } from "../hooks/useDictations";
+import { useLeaveTo } from "../hooks/useLeaveTo";
 import { useNow } from "../hooks/useNow";
 import { useRecordingWarnings } from "../hooks/useRecordingWarnings";
 import { useTask } from "../hooks/useTask";
+import { isMoving, reviewOf } from "../state/dictations/sendReview";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Page } from "../ui/Page";
 
 export default function Send(): ReactNode {
+  const {
+    account: { drafts },
+    pairing,
+  } = useLinked();
   const dictation = useRouteDictation();
+  const [busy, run] = useTask();
+  const [nextId, setNextId] = useState<string>();
+  // The Recorder underneath takes the next draft, so the stack does not grow.
+  useLeaveTo(nextId ? `/draft/${nextId}` : null);
+
   if (!dictation) return <LeaveTo tab="/" />;
-  return dictation.state === "draft" ? (
-    <Review draft={dictation} />
-  ) : (
-    <Progress dictation={dictation} />
+  const isSending = busy || nextId !== undefined;
+  if (dictation.state !== "draft" && !isSending) return <Progress dictation={dictation} />;
+
+  const send = (): Promise<void> => drafts.send(dictation.id, pairing.profile.recipients);
+  const sendAndNext = async (): Promise<void> => {
+    // Made first, so that a failure sends nothing. An unused draft is discarded by itself.
+    const id = await drafts.createAfter(dictation, pairing.templates);
+    await send();
+    setNextId(id);
+  };
+  return (
+    <Review
+      draft={dictation}
+      isSending={isSending}
+      onSend={() => run(send)}
+      onSendAndNext={() => run(sendAndNext)}
+    />
   );
 }
 
-function Review({ draft }: { draft: Dictation }): ReactNode {
-  const { account, pairing } = useLinked();
-  const { recipients } = pairing.profile;
-  const { title, problems } = checkSend(draft, recipients, useNow());
+interface ReviewProps {
+  draft: Dictation;
+  isSending: boolean;
+  onSend(): void;
+  onSendAndNext(): void;
+}
+
+function Review({ draft, isSending, onSend, onSendAndNext }: ReviewProps): ReactNode {
+  const { title, problems, needsDetails } = reviewOf(draft, useLinked().pairing.profile, useNow());
   const warnings = useRecordingWarnings(draft.id);
-  const [busy, run] = useTask();
   // A take that was running is still being saved, so the length is not known yet.
   if (!warnings) return null;
+  const disabled = isSending || problems.length > 0;
   return (
     <Page
       footer={
-        <Button
-          label="Send now"
-          icon="send"
-          disabled={busy || problems.length > 0}
-          onPress={() => run(() => account.drafts.send(draft.id, recipients))}
-        />
+        <>
+          <Button label="Send now" icon="send" disabled={disabled} onPress={onSend} />
+          {draft.kind === "dictation" && (
+            <Button
+              look="soft"
+              label="Send and next"
+              icon="microphone-plus"
+              disabled={disabled}
+              onPress={onSendAndNext}
+            />
+          )}
+        </>
       }
     >
-      {problems.map(({ message }, index) => (
-        <Note key={index} tone="error" text={message} />
+      {problems.map((text) => (
+        <Note key={text} tone="error" text={text} />
       ))}
       {draft.durationMs > 0 &&
         warnings.map((text) => <Note key={text} tone="caution" text={text} />)}
-      {problems.some(({ field }) => field !== "durationMs") && (
+      {needsDetails && (
         <Button
           look="soft"
           label="Details"
@@ -61,10 +96,10 @@ function Review({ draft }: { draft: Dictation }): ReactNode {
   );
 }
 
-/** Shown only while something is moving. Whatever has to wait does so in Sent. */
+/** Shown only while something is moving. Whatever has to wait does so in its list. */
 function Progress({ dictation }: { dictation: Dictation }): ReactNode {
-  const kind = useSendProgress(dictation.id)?.kind;
-  const isMoving = isInQueue(dictation) && kind !== "waiting" && kind !== "retrying";
+  const progress = useSendProgress(dictation.id);
+  if (dictation.kind === "memo") return <LeaveTo tab="/memos" />;
   return (
     <Page
       footer={
@@ -75,7 +110,7 @@ function Progress({ dictation }: { dictation: Dictation }): ReactNode {
       }
     >
       <Summary dictation={dictation} />
-      {!isMoving && <LeaveTo tab="/sent" />}
+      {!isMoving(dictation, progress) && <LeaveTo tab="/sent" />}
     </Page>
   );
 }

@@ -1,17 +1,16 @@
 import type { Dictation } from "@dictation/delivery";
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { subjectOf } from "@dictation/protocol";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "../../hooks/useNow";
-import { titleOf } from "../../state/dictations/labels";
+import { useTexts } from "../../hooks/useTexts";
+import { firstWords, titleOf } from "../../state/dictations/labels";
 import { Chip } from "../../ui/Chip";
-import { counted } from "../../ui/format";
+import { counted, dayAndTime } from "../../ui/format";
 import { Icon } from "../../ui/Icon";
 import { Card, Line } from "../../ui/Layout";
 import type { Colors } from "../../ui/palette";
 import { Txt } from "../../ui/Txt";
-
-const MINUTE_MS = 60_000;
 
 interface DictationCardProps extends PropsWithChildren {
   dictation: Dictation;
@@ -21,44 +20,48 @@ interface DictationCardProps extends PropsWithChildren {
 
 /** A list card's title and facts. The last line is the list's own. */
 export function DictationCard({ dictation, facts, edge, children }: DictationCardProps): ReactNode {
-  const photos = dictation.attachments.length;
+  const { kind, hasText, barcode, priority, attachments } = dictation;
+  const subject = subjectOf(dictation);
+  const photos = attachments.length > 0 ? counted(attachments.length, "photo") : [];
   return (
     <Card edge={edge}>
       <Txt kind="title" numberOfLines={3}>
-        {titleOf(dictation)}
+        {kind === "memo" && hasText ? <FirstWords memo={dictation} /> : titleOf(dictation)}
       </Txt>
+      {subject ? (
+        <Line>
+          {barcode ? <Icon name="barcode" color="muted" size={16} /> : null}
+          <Txt fill kind="detail" numberOfLines={3}>
+            {subject}
+          </Txt>
+        </Line>
+      ) : null}
       <Line wrap>
-        {dictation.priority && <Chip label="Priority" tone="caution" icon="flag" />}
+        {priority && <Chip label="Priority" tone="caution" icon="flag" />}
         <Txt kind="detail" color="muted">
-          {facts.concat(photos > 0 ? counted(photos, "photo") : []).join(" · ")}
+          {facts.concat(photos).join(" · ")}
         </Txt>
       </Line>
-      <BarcodeLine barcode={dictation.barcode} />
       {children}
     </Card>
   );
 }
 
-function BarcodeLine({ barcode }: Pick<Dictation, "barcode">): ReactNode {
-  if (!barcode) return null;
-  return (
-    <Line>
-      <Icon name="barcode" color="muted" size={16} />
-      <Txt fill kind="detail" color="muted" numberOfLines={3}>
-        {barcode}
-      </Txt>
-    </Line>
-  );
+function FirstWords({ memo }: { memo: Dictation }): ReactNode {
+  const texts = useTexts(memo);
+  return (texts && firstWords(texts.edited || texts.recognized)) || titleOf(memo);
 }
 
-export function Age({ since }: { since: string }): ReactNode {
-  const now = useNow();
-  const isFresh = now.getTime() - Date.parse(since) < MINUTE_MS;
+export function TimeOfDay({ at }: { at: string }): ReactNode {
   return (
-    <Txt kind="caption" color="muted" style={styles.age}>
-      {isFresh ? "Just now" : formatDistanceStrict(since, now, { addSuffix: true })}
+    <Txt kind="caption" color="muted" style={styles.time}>
+      {dayAndTime(at, useNow())}
     </Txt>
   );
 }
 
-const styles = StyleSheet.create({ age: { marginLeft: "auto" } });
+export function Age({ since }: { since: string }): ReactNode {
+  return <TimeOfDay at={since} />;
+}
+
+const styles = StyleSheet.create({ time: { marginLeft: "auto" } });

@@ -13,11 +13,12 @@ import { confirm } from "../../ui/Confirm";
 import { Icon } from "../../ui/Icon";
 import { Line } from "../../ui/Layout";
 import { Tap } from "../../ui/Tap";
-import { Age, DictationCard } from "./DictationCard";
+import { DictationCard, TimeOfDay } from "./DictationCard";
+import { UnreadableRow } from "./UnreadableRow";
 
 export function DraftRow({ id }: { id: string }): ReactNode {
   const draft = useDictation(id);
-  return draft ? <SwipeableDraft draft={draft} /> : null;
+  return draft ? <SwipeableDraft draft={draft} /> : <UnreadableRow id={id} />;
 }
 
 function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
@@ -57,7 +58,7 @@ function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
       >
         <DictationCard
           dictation={draft}
-          facts={[draft.templateName]}
+          facts={[draft.kind === "memo" ? "Not sent yet" : draft.templateName]}
           edge={draft.recovered ? "caution" : "line"}
         >
           <Line wrap>
@@ -67,7 +68,7 @@ function SwipeableDraft({ draft }: { draft: Dictation }): ReactNode {
               icon="waveform"
             />
             {draft.recovered && <Chip label="Recording recovered" tone="caution" />}
-            <Age since={draft.updatedAt} />
+            <TimeOfDay at={draft.updatedAt} />
           </Line>
         </DictationCard>
       </Tap>

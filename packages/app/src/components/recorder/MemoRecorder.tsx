@@ -1,9 +1,13 @@
-import { useEffect, type ReactNode } from "react";
+import { LIMITS } from "@dictation/protocol";
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "../../hooks/useAccount";
-import { useListIds } from "../../hooks/useDictations";
+import { useDictation } from "../../hooks/useDictations";
 import { useIsEmpty } from "../../hooks/useRecorder";
 import { useTask } from "../../hooks/useTask";
-import { reportProblem } from "../../state/session/problems";
+import { useSize } from "./gestures";
 import { Key } from "./Key";
 import { KeyCard } from "./KeyCard";
 import { MessageRow } from "./MessageRow";
@@ -11,18 +15,25 @@ import { OpenRecorder } from "./OpenRecorder";
 import { Readout } from "./Readout";
 import { WaveCard } from "./WaveCard";
 
-/** A small recorder on the one memo that has not been sent yet. */
-export function MemoRecorder(): ReactNode {
-  const { drafts } = useAccount();
-  const [id] = useListIds("memoDrafts");
-  useEffect(() => {
-    if (!id) drafts.ensureMemo().catch(reportProblem);
-  }, [drafts, id]);
-  if (!id) return null;
+/** The recorder without its waveform. It keeps its room between one memo and the next. */
+export function MemoRecorder({ id }: { id?: string }): ReactNode {
+  const [{ height }, onLayout] = useSize();
+  // Native tabs all stay mounted, and a hidden tab must not hold the microphone.
+  const isFocused = useIsFocused();
+  return (
+    <View onLayout={onLayout} style={styles.recorder(height)}>
+      {id && isFocused ? <Controls id={id} /> : null}
+    </View>
+  );
+}
+
+function Controls({ id }: { id: string }): ReactNode {
+  const isLongEnough = (useDictation(id)?.durationMs ?? 0) > LIMITS.shortestAudioMs;
   return (
     <OpenRecorder id={id}>
       <Readout />
-      <WaveCard action={<SendKey id={id} />} />
+      {/* Made anew once there is enough to send, which takes its "too short" away. */}
+      <WaveCard action={<SendKey key={String(isLongEnough)} id={id} />} />
       <MessageRow kind="memo" />
       <KeyCard />
     </OpenRecorder>
@@ -43,3 +54,7 @@ function SendKey({ id }: { id: string }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  recorder: (minHeight: number) => ({ minHeight, gap: theme.space.xs }),
+}));

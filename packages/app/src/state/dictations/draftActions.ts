@@ -1,4 +1,4 @@
-import type { Outbox } from "@dictation/delivery";
+import type { Dictation, Outbox } from "@dictation/delivery";
 import type { Recipient, Template } from "@dictation/protocol";
 import AsyncLock from "async-lock";
 import { newId } from "../../services/device/ids";
@@ -6,8 +6,7 @@ import type { Recordings } from "../recorder/recordings";
 import type { SavedSettings } from "../session/settings";
 import type { Dictations } from "./dictations";
 import type { DraftPhotos } from "./draftPhotos";
-import { emptyDraft, isBlank, type DraftSource } from "./emptyDraft";
-import { idsIn } from "./listOrder";
+import { draftAfter, emptyDraft, isBlank, sourceOf, type DraftSource } from "./emptyDraft";
 
 interface AccountParts {
   dictations: Dictations;
@@ -24,15 +23,21 @@ export class DraftActions {
   constructor(private readonly parts: AccountParts) {}
 
   async create(source: DraftSource): Promise<string> {
-    const { dictations, settings } = this.parts;
-    const draft = emptyDraft(newId(), source, settings.get().quality, new Date());
-    return (await dictations.add(draft)).id;
+    return (await this.parts.dictations.add(this.freshDraft(source))).id;
   }
 
-  /** There is always one memo to record into. */
-  ensureMemo(): Promise<void> {
+  async createAfter(last: Dictation, templates: Template[]): Promise<string> {
+    const next = draftAfter(last, this.freshDraft(sourceOf(last, templates)));
+    return (await this.parts.dictations.add(next)).id;
+  }
+
+  /** A memo to record into. One is made only if none is empty. */
+  emptyMemo(): Promise<string> {
     return this.lock.acquire("memo", async () => {
-      if (idsIn("memoDrafts", this.parts.dictations.all()).length === 0) await this.create("memo");
+      const empty = this.parts.dictations
+        .all()
+        .find((it) => it.kind === "memo" && it.state === "draft" && it.durationMs === 0);
+      return empty?.id ?? this.create("memo");
     });
   }
 
@@ -61,5 +66,9 @@ export class DraftActions {
   delete(id: string): Promise<void> {
     const { dictations, recordings } = this.parts;
     return recordings.onceClosed(id, () => dictations.remove(id));
+  }
+
+  private freshDraft(source: DraftSource): Dictation {
+    return emptyDraft(newId(), source, this.parts.settings.get().quality, new Date());
   }
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { emptyDraft } from "./emptyDraft";
+import { draftAfter, emptyDraft, isBlank } from "./emptyDraft";
 
 const LETTER = {
   id: "letter",
@@ -20,4 +20,15 @@ test("a draft starts from its template, with recognition on if that has a vocabu
   });
   expect(make("a", { ...LETTER, defaultVocabulary: "none" }).recognize).toBe(false);
   expect(make("a", "memo")).toMatchObject({ kind: "memo", recognize: true, recipientId: null });
+});
+
+test("the next draft has nothing of the last, but its recipient where the template names none", () => {
+  const last = { ...make("a", LETTER), recipientId: "tom", barcode: "004711", priority: true };
+  expect(draftAfter(last, make("b", LETTER))).toEqual(make("b", LETTER));
+
+  const note = { ...LETTER, defaultRecipientId: null };
+  const next = draftAfter(last, make("b", note));
+  expect(next).toEqual({ ...make("b", note), recipientId: "tom" });
+  expect(isBlank(next, [note])).toBe(true);
+  expect(isBlank({ ...next, updatedAt: new Date().toISOString() }, [note])).toBe(false);
 });

@@ -42,11 +42,21 @@ export function emptyDraft(
   };
 }
 
+/** The next patient's or client's draft. Only a template that names no recipient takes over the last. */
+export function draftAfter(last: Dictation, fresh: Dictation): Dictation {
+  return { ...fresh, recipientId: fresh.recipientId ?? last.recipientId };
+}
+
+/** Blank if the office has dropped the template. */
+export function sourceOf({ templateId }: Dictation, templates: Template[]): DraftSource {
+  return templates.find(({ id }) => id === templateId) ?? "blank";
+}
+
 /** Whether a dictation's draft holds nothing that a new one from its template would not. */
 export function isBlank(draft: Dictation, templates: Template[]): boolean {
   if (draft.state !== "draft" || draft.kind === "memo" || draft.durationMs > 0) return false;
-  const template = templates.find(({ id }) => id === draft.templateId);
-  const fresh = emptyDraft(draft.id, template ?? "blank", draft.quality, new Date());
+  const fresh = emptyDraft(draft.id, sourceOf(draft, templates), draft.quality, new Date());
+  const isUntouched = draft.updatedAt === draft.createdAt;
   const choices = ["recipientId", "vocabulary", "recognize", "priority"] as const;
   const typed = [
     draft.titleTyped ? draft.title : "",
@@ -55,7 +65,7 @@ export function isBlank(draft: Dictation, templates: Template[]): boolean {
     ...draft.fields.map(({ value }) => value),
   ];
   return (
-    choices.every((choice) => draft[choice] === fresh[choice]) &&
+    (isUntouched || choices.every((choice) => draft[choice] === fresh[choice])) &&
     typed.every((text) => text.trim() === "") &&
     draft.attachments.length === 0
   );
