@@ -5,6 +5,7 @@ import { bytesOf, wavHeader } from "../formats/wav";
 import type { RecordingPlace } from "../takes/takeFiles";
 import type { Envelope } from "../waveform/envelope";
 import { assemble } from "./assemble";
+import { level } from "./level";
 
 const CHUNK_SAMPLES = 256 * 1024;
 
@@ -16,12 +17,13 @@ export interface EditedAudio {
 }
 
 /** Fills `target` with the recording from `from` on. A sample's value does not depend on the window. */
-export function render(
-  { place, list }: EditedAudio,
+export async function render(
+  { place, list, envelope }: EditedAudio,
   from: number,
   target: Int16Array,
 ): Promise<void> {
-  return assemble(place, list, from, target);
+  await assemble(place, list, from, target);
+  level(envelope, from, target);
 }
 
 export interface RenderWatch {
@@ -38,12 +40,17 @@ export async function renderWav(
   const { disk, sampleRate } = audio.place;
   const { length } = audio.envelope;
   const buffer = new Int16Array(Math.min(length, CHUNK_SAMPLES));
-  await disk.append(path, wavHeader(sampleRate, length));
-  for (let from = 0; from < length; from += buffer.length) {
-    if (signal?.aborted) throw new Error("Rendering was stopped.");
-    const chunk = buffer.subarray(0, length - from);
-    await render(audio, from, chunk);
-    await disk.append(path, bytesOf(chunk));
-    onProgress?.((from + chunk.length) / length);
+  const file = await disk.openToAppend(path);
+  try {
+    await file.append(wavHeader(sampleRate, length));
+    for (let from = 0; from < length; from += buffer.length) {
+      if (signal?.aborted) throw new Error("Rendering was stopped.");
+      const chunk = buffer.subarray(0, length - from);
+      await render(audio, from, chunk);
+      await file.append(bytesOf(chunk));
+      onProgress?.((from + chunk.length) / length);
+    }
+  } finally {
+    await file.close();
   }
 }

@@ -4,6 +4,7 @@
  */
 
 import { readWhole, type Disk } from "@dictation/storage";
+import type { Range } from "../edit/editList";
 import { BYTES_PER_PEAK, SILENT_PEAK } from "../waveform/measure";
 import { appendFrom, type RecordingPlace } from "./takeFiles";
 
@@ -35,9 +36,13 @@ export class Peaks {
     return index < this.count ? this.bytes[index * BYTES_PER_PEAK + byte]! : SILENT_PEAK;
   }
 
-  /** A view of the bytes of the peaks from `from` up to `to`. */
-  between(from: number, to: number): Uint8Array {
-    return this.bytes.subarray(from * BYTES_PER_PEAK, Math.min(to, this.count) * BYTES_PER_PEAK);
+  /** Fills a range of `target` with one byte of every `stride`th peak from `first` on. */
+  copy(byte: number, first: number, stride: number, target: Uint8Array, range: Range): void {
+    const { bytes } = this;
+    const end = Math.min(range.to, range.from + Math.ceil((this.count - first) / stride));
+    const step = stride * BYTES_PER_PEAK;
+    for (let i = range.from, at = first * BYTES_PER_PEAK + byte; i < end; i++, at += step)
+      target[i] = bytes[at]!;
   }
 
   add(measured: Uint8Array): void {
@@ -69,6 +74,6 @@ export class Peaks {
   private async write(): Promise<void> {
     if (this.isFileStale) await this.disk.remove(this.path);
     this.isFileStale = false;
-    await appendFrom(this.disk, this.path, 0, this.between(0, this.count));
+    await appendFrom(this.disk, this.path, 0, this.bytes.subarray(0, this.count * BYTES_PER_PEAK));
   }
 }
