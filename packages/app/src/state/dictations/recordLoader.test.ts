@@ -1,8 +1,4 @@
-import { mkdtempSync, rmSync, truncateSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { nodeDisk } from "@dictation/storage/testing/nodeDisk";
-import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 import { ACCOUNT, draft, memoryPhone, sent } from "../../../testing/memoryPhone";
 import { dismissProblem, problem$ } from "../session/problems";
 import { LIST_END } from "./loadedDictations";
@@ -55,14 +51,15 @@ test.each(["done", "sent"])("launch costs no more with 200 %s than with 30", asy
 
 test("of 2,000 with long texts, all load in order, and a damaged one is reported and keeps its audio", async () => {
   const all = history(2000);
-  const folder = mkdtempSync(join(tmpdir(), "dictation-records-"));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const { disk, keys, launch } = memoryPhone(nodeDisk(folder));
+  const { disk, keys, launch } = memoryPhone();
   const first = await launch();
+  // Listing a folder of the memory disk looks at every file, and these folders are known to be new.
+  const list = vi.spyOn(disk, "list").mockResolvedValue([]);
   for (const it of all) await first.saveText((await first.add(it)).id, "ä".repeat(1500));
+  list.mockRestore();
   const { id } = all[700];
   await disk.append(`${ACCOUNT}/${id}/audio.m4a`, new Uint8Array(9));
-  truncateSync(join(folder, ACCOUNT, id, "record/1.json"), 20);
+  disk.files.set(`${ACCOUNT}/${id}/record/1.json`, new Uint8Array(20));
   keys.rows.set(`${ACCOUNT}/copy/${id}`, '{"version":1,"dicta');
   keys.rows.set(`${ACCOUNT}/copy/${all[9].id}`, " ".repeat(3e6));
 
