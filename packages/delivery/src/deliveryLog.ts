@@ -11,6 +11,8 @@ export const deliveryLogSchema = z.object({
   retryAt: timestampSchema.nullable(),
   /** Saved before an attempt's first byte, since the office may store it and its reply get lost. */
   mayBeAtOffice: z.boolean(),
+  /** Set once the author has copied it to Drafts. */
+  wasCopied: z.boolean().optional(),
   /** Absent until the office has acknowledged the upload. */
   sentAt: timestampSchema.optional(),
   /** The 30 days until the clean-up count from here. */

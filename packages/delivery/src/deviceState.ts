@@ -5,8 +5,11 @@ import type { Connection } from "./platform";
 export type DeviceState = { connection: Connection; wifiOnly: boolean; foreground: boolean };
 
 export type SendProgress =
+  | { kind: "connecting" }
   | { kind: "preparing" | "uploading"; fraction: number }
-  | { kind: "waiting"; reason: "offline" | "wifiOnly" | "unreachable" | "secretsLocked" }
+  | { kind: "waiting"; reason: "offline" | "wifiOnly" | "unreachable" }
+  /** The network is there, and something else holds up the whole queue. */
+  | { kind: "waiting"; reason: "heldUp"; message: string; at: number | null }
   | { kind: "retrying"; at: number };
 
 /** Why nothing may be uploaded now, or null if it may. */

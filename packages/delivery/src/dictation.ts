@@ -31,13 +31,14 @@ export const dictationSchema = detailsSchema.extend({
   state: stateSchema,
   /** Fixed from the first take on, since all takes share one sample rate. */
   quality: qualitySchema,
-  /** Kept here because the office may drop the template later. */
+  // Both are kept here because the office may drop the template or the recipient later.
   templateName: z.string(),
+  recipientName: z.string().optional(),
   titleTyped: z.boolean(),
   /** Set while the author has yet to be told that audio came back after a crash. */
   recovered: z.boolean(),
   attachments: z.array(photoSchema.extend({ path: z.string() })),
-  /** The edit list as it stood at Send, in the recorder's own words. Nothing else is rendered. */
+  /** The edit list as it stood at Send, until the office has it. Nothing else is rendered. */
   frozenEdits: z.string().optional(),
   /** The encoded file, made once after Send. Null before that and after the clean-up. */
   audio: encodedAudioSchema.extend({ path: z.string() }).nullable(),
@@ -47,6 +48,7 @@ export const dictationSchema = detailsSchema.extend({
   events: z.array(z.object({ state: stateSchema, at: timestampSchema })),
   /** The text itself lives in the dictation's folder, which keeps records small. */
   hasText: z.boolean(),
+  /** Why it failed, or why its last attempt did while it waits for the next. */
   errorMessage: z.string().nullable(),
   updatedAt: timestampSchema,
 });

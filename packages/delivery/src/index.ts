@@ -1,3 +1,5 @@
+export { appendFile } from "./appendFile";
+export { withLog } from "./deliveryLog";
 export { checkSend, type SendCheck } from "./outbox/checkSend";
 export { type Clock, systemClock } from "./clock";
 export type { SendProgress, DeviceState } from "./deviceState";
@@ -7,10 +9,11 @@ export { discoverOffice, type OfficeAddress, officeAddressSchema } from "./offic
 export type { Fetch } from "./office/exchange";
 export { httpOffice } from "./office/httpOffice";
 export { type OfficeApi, type Upload, uploadOf, type UploadWatch } from "./office/officeApi";
-export { isOfficeError, OfficeError, type OfficeErrorKind } from "./office/officeError";
-export { Tokens } from "./office/tokens";
+export { isOfficeError, OfficeError, signInRefused } from "./office/officeError";
+export { Tokens, type TokensOptions } from "./office/tokens";
 export type { PrepareAudio } from "./outbox/attempt";
 export { Outbox, type OutboxOptions } from "./outbox/outbox";
-export { canReturnToDrafts } from "./outbox/transitions";
+export { asDraft } from "./outbox/transitions";
+export { belongsInRetryAll, wasDropped, type WayOut, waysOut } from "./outbox/waysOut";
 export type * from "./platform";
 export { StatusSync, type StatusSyncOptions } from "./status/statusSync";

@@ -12,7 +12,7 @@ import {
 import type { Disk } from "@dictation/storage";
 import { type OfficeApi, OfficeError, type Upload } from "../src";
 import { damagedAudio } from "../src/office/multipartBody";
-import { signInRefused } from "../src/office/officeError";
+import { droppedByOffice } from "../src/office/readAnswers";
 import { pairingFor } from "./samples";
 
 const AUTHORS = ["lawyer", "doctor"];
@@ -49,7 +49,7 @@ export class MemoryOffice {
         signal?.throwIfAborted();
         const held = this.held.get(serverId);
         if (held?.metadata.authorCode === userName) return structuredClone(held.status);
-        throw new OfficeError("rejected", "The office has no such dictation.");
+        throw droppedByOffice();
       },
     };
   }
@@ -70,7 +70,8 @@ export class MemoryOffice {
 
   private admit({ authorCode, kind, recipientId }: UploadMetadata, userName: string): void {
     const { profile } = this.pair(userName);
-    if (authorCode !== profile.authorCode) throw signInRefused();
+    if (authorCode !== profile.authorCode)
+      throw new OfficeError("forbidden", "The author code is not yours.");
     if (kind === "memo" && !supportsSelfCorrection(this.version)) {
       throw new OfficeError("rejected", "Memos need a newer office server.");
     }

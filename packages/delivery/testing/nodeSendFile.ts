@@ -29,7 +29,11 @@ export function nodeSendFile(disk: Disk, ca: string): SendFile {
     }
     async function readReply(): ReturnType<SendFile> {
       const [incoming] = (await once(outgoing, "response")) as [IncomingMessage];
-      return { status: incoming.statusCode ?? 0, body: await text(incoming) };
+      return {
+        status: incoming.statusCode ?? 0,
+        body: await text(incoming),
+        retryAfter: incoming.headers["retry-after"],
+      };
     }
     // A server may answer before it has the whole body, so only the reply settles the call.
     return new Promise<Awaited<ReturnType<SendFile>>>((resolve, reject) => {

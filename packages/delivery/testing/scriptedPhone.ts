@@ -13,6 +13,7 @@ import {
   type SendFile,
   systemClock,
   Tokens,
+  type TokensOptions,
 } from "../src";
 import type { Dictation } from "../src/dictation";
 import { MemorySecretStore } from "./memorySecretStore";
@@ -32,7 +33,7 @@ export async function pass(ms = 0): Promise<void> {
 export async function signedInPhone(): Promise<ScriptedPhone> {
   fakeTime();
   const phone = new ScriptedPhone();
-  await phone.newTokens().redeem(authorizationOf("lawyer"));
+  await phone.signIn("lawyer");
   await phone.launch();
   return phone;
 }
@@ -42,6 +43,8 @@ export class ScriptedPhone {
   disk = new MemoryDisk();
   secretStore = new MemorySecretStore();
   store = new MemoryStore(this.disk);
+  tokens?: Tokens;
+  api!: OfficeApi;
   outbox!: Outbox;
   progress: Record<string, SendProgress> = {};
   /** The metadata of each upload that reached the office whole. */
@@ -65,35 +68,31 @@ export class ScriptedPhone {
   readonly encode: PrepareAudio = ({ id, durationMs }) =>
     writeAudio(this.disk, id, new TextEncoder().encode(`${durationMs} ms of ${id}`));
   readonly prepareAudio = vi.fn(this.encode);
-  readonly onRefused = vi.fn<() => void>();
+  readonly makeRoom = vi.fn(async (_bytes: number) => {});
+  readonly onRefused = vi.fn<(reason: string) => void>();
   readonly onError = vi.fn<(error: unknown) => void>();
   private device = ONLINE;
 
-  newTokens(office = OFFICE): Tokens {
-    return new Tokens({
-      office,
-      secretStore: this.secretStore,
-      fetch: this.wire.fetch,
-      clock: systemClock,
-    });
+  tokensOptions(office = OFFICE): TokensOptions {
+    return { office, secretStore: this.secretStore, fetch: this.wire.fetch, clock: systemClock };
   }
 
-  newApi(office = OFFICE, tokens = this.newTokens(office)): OfficeApi {
+  async signIn(userName: string, office = OFFICE): Promise<void> {
+    await this.tokens?.end();
+    this.tokens = await Tokens.redeem(this.tokensOptions(office), authorizationOf(userName));
+  }
+
+  newApi(tokens = this.tokens!): OfficeApi {
     const { disk, sendFile, wire } = this;
-    return httpOffice({
-      serverUrl: office.serverUrl,
-      tokens,
-      fetch: wire.fetch,
-      sendFile,
-      disk,
-      clock: systemClock,
-    });
+    return httpOffice({ tokens, fetch: wire.fetch, sendFile, disk, clock: systemClock });
   }
 
   async launch(): Promise<void> {
-    const { store, device, prepareAudio, onRefused, onError } = this;
+    const { store, device, prepareAudio, makeRoom, onRefused, onError } = this;
+    this.api = this.newApi();
     this.outbox = new Outbox({
-      api: this.newApi(),
+      api: this.api,
+      makeRoom,
       clock: systemClock,
       authorCode: "lawyer",
       onProgress: (byId) => (this.progress = byId),
@@ -111,6 +110,7 @@ export class ScriptedPhone {
   async kill(): Promise<void> {
     this.disk = this.disk.snapshot();
     this.secretStore = this.secretStore.snapshot();
+    this.tokens = new Tokens(this.tokensOptions());
     this.store = new MemoryStore(this.disk, this.store.all());
     await this.outbox.stop();
   }

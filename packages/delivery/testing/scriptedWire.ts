@@ -2,7 +2,7 @@
 
 import { vi } from "vitest";
 import type { Authorization, Fetch, FileRequest, OfficeAddress } from "../src";
-import type { Reply } from "../src/office/exchange";
+import type { Reply } from "../src/office/reply";
 import { pairingFor } from "./samples";
 
 export function addressOf(serverUrl: string): OfficeAddress {
@@ -15,6 +15,7 @@ export function addressOf(serverUrl: string): OfficeAddress {
 
 export const OFFICE = addressOf("https://office.test");
 export const LOGIN_PAGE: Reply = { status: 200, body: "<html>Accept our Wi-Fi terms</html>" };
+export const NGINX_PAGE = "<html>\r\n<body><center>nginx</center></body>\r\n</html>";
 
 /** The scripted office takes a code for the user's name, and begins each token with it. */
 export function authorizationOf(userName: string): Authorization {
@@ -61,8 +62,8 @@ export class ScriptedWire {
 
   readonly fetch = vi.fn<Fetch>(async (url, request) => {
     const route = { "/token": this.token, "/pair": this.pair }[new URL(url).pathname];
-    const { status, body } = await (route ?? this.status)(request);
-    return { status, text: async () => body };
+    const { status, body, retryAfter } = await (route ?? this.status)(request);
+    return new Response(body, { status, headers: retryAfter ? { "Retry-After": retryAfter } : {} });
   });
 }
 

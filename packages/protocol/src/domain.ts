@@ -18,27 +18,9 @@ export const VOCABULARY_NAMES: Record<Vocabulary, string> = {
 export const codecSchema = z.enum(["aac", "opus"]);
 export type Codec = z.infer<typeof codecSchema>;
 
-/** What may go to an office that lists these codecs, best first. Every office takes AAC. */
-export function usableCodecs(listed: readonly string[]): Codec[] {
-  return codecSchema.options.filter((codec) => codec === "aac" || listed.includes(codec));
-}
-
 /** The states that the office decides, in the order that a dictation passes through them. */
 export const officeStateSchema = z.enum(["sent", "in_progress", "done"]);
 export type OfficeState = z.infer<typeof officeStateSchema>;
-
-export const recipientSchema = z.object({ id: z.string().min(1), name: z.string() });
-export type Recipient = z.infer<typeof recipientSchema>;
-
-export const templateSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
-  defaultRecipientId: z.string().nullable().default(null),
-  defaultVocabulary: vocabularySchema,
-  /** Labels of optional text inputs. */
-  fields: z.array(z.string()),
-});
-export type Template = z.infer<typeof templateSchema>;
 
 export const encodedAudioSchema = z.object({
   codec: codecSchema,

@@ -11,6 +11,8 @@ export const LIMITS = {
   longestAudioMs: { dictation: 60 * 60_000, memo: 2 * 60_000 },
   /** How far an encoded file's length may differ from its source: encoders pad both ends. */
   encoderPaddingMs: 250,
+  /** Of any answer of the office. The text of an hour takes under a tenth of it. */
+  replyBytes: 1_000_000,
 } as const;
 
 export const AUDIO_FORMATS = {

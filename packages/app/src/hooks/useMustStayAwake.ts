@@ -8,6 +8,6 @@ export function useMustStayAwake(): boolean {
     () =>
       recordings.takeRunning$.get() ||
       recordings.playing$.get() ||
-      Object.values(sendProgress$.get()).some((it) => "fraction" in it),
+      Object.values(sendProgress$.get()).some((it) => "fraction" in it || it.kind === "connecting"),
   );
 }

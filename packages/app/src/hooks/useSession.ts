@@ -3,6 +3,7 @@ import type { Account } from "../state/session/account";
 import { foreground$ } from "../state/session/deviceState";
 import { launch$, type LaunchStage } from "../state/session/launch";
 import { currentAccount, link, linkProblem$, type Link } from "../state/session/link";
+import { linkRequest$ } from "../state/session/linking";
 
 export function useLaunchStage(): LaunchStage {
   return useValue(launch$);
@@ -14,6 +15,10 @@ export function useLink(): Link {
 
 export function useLinkProblem(): string | null {
   return useValue(linkProblem$);
+}
+
+export function useIsAskingOffice(): boolean {
+  return useValue(() => linkRequest$.get() !== null);
 }
 
 export function useOpenAccount(): Account | null {

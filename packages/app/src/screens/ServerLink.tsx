@@ -1,11 +1,12 @@
 import { serverAddressSchema } from "@dictation/protocol";
 import { useState, type ReactNode } from "react";
+import { LinkActions } from "../components/shell/LinkActions";
 import { Scanner } from "../components/shell/Scanner";
 import { Welcome } from "../components/shell/Welcome";
-import { useLinkProblem } from "../hooks/useSession";
+import { useLink } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
 import { platformInfo } from "../services/device/platformInfo";
-import { chooseOffice, link, linkProblem$ } from "../state/session/link";
+import { chooseOffice } from "../state/session/linking";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { officeName } from "../ui/format";
@@ -13,17 +14,16 @@ import { Note } from "../ui/Note";
 import { Txt } from "../ui/Txt";
 
 export default function ServerLink(): ReactNode {
-  const [typed, setTyped] = useState(
-    () => link.get().office?.serverUrl ?? platformInfo.suggestedAddress,
-  );
+  const { office } = useLink();
+  const [typed, setTyped] = useState(office?.serverUrl ?? platformInfo.suggestedAddress);
   const [scanning, setScanning] = useState(false);
   const [scanned, setScanned] = useState<string | null>(null);
-  const problem = useLinkProblem();
-  const [busy, run] = useTask();
+  const [mistake, setMistake] = useState<string>();
+  const [, run] = useTask();
 
   function addressIn(text: string): string | undefined {
     const { data, error } = serverAddressSchema.safeParse(text);
-    linkProblem$.set(error?.issues[0]?.message ?? null);
+    setMistake(error?.issues[0]?.message);
     return data;
   }
 
@@ -48,7 +48,7 @@ export default function ServerLink(): ReactNode {
         label="Server address"
         placeholder="office.example.com"
         value={typed}
-        error={problem}
+        error={mistake}
         onChangeText={setTyped}
         onSubmitEditing={submit}
         inputMode="url"
@@ -62,14 +62,15 @@ export default function ServerLink(): ReactNode {
           text={`This code links to ${officeName(scanned)}. Go on only if that is your office.`}
         />
       )}
-      <Button label="Continue" disabled={busy} onPress={submit} />
-      <Button
-        look="soft"
-        icon="qrcode-scan"
-        label="Scan QR code"
-        disabled={busy}
-        onPress={() => setScanning(true)}
-      />
+      <LinkActions>
+        <Button label="Continue" onPress={submit} />
+        <Button
+          look="soft"
+          icon="qrcode-scan"
+          label="Scan QR code"
+          onPress={() => setScanning(true)}
+        />
+      </LinkActions>
       {scanning && (
         <Scanner types={["qr"]} onRead={offerScanned} onClose={() => setScanning(false)}>
           <Txt centered color="muted">

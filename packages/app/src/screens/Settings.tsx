@@ -1,14 +1,16 @@
 import Constants from "expo-constants";
 import { useState, type ReactNode } from "react";
 import { useLinked } from "../hooks/useAccount";
+import { useBacklog } from "../hooks/useDelivery";
 import { useSettings } from "../hooks/useSettings";
 import { useTask } from "../hooks/useTask";
 import { MODES } from "../state/recorder/statusWording";
+import { leaveQuestion } from "../state/sending/questions";
 import { refreshPairing, signOut, unlink } from "../state/session/link";
-import { reportProblem } from "../state/session/problems";
+import { reportOutcome } from "../state/session/problems";
 import type { Settings as Values } from "../state/session/settings";
 import { confirm } from "../ui/Confirm";
-import { counted, dateAndTime, officeName } from "../ui/format";
+import { dateAndTime, officeName } from "../ui/format";
 import { ActionRow, FactRow, Group, SwitchRow } from "../ui/Group";
 import { Labelled } from "../ui/Layout";
 import { Page } from "../ui/Page";
@@ -26,27 +28,22 @@ export default function Settings(): ReactNode {
     pairing: { profile },
   } = useLinked();
   const values = useSettings();
+  const backlog = useBacklog();
   const [syncedAt, setSyncedAt] = useState<string>();
-  const [syncing, runSync] = useTask();
+  const [syncing, runSync] = useTask("office");
   const [, runLeave] = useTask();
 
   const change = (changes: Partial<Values>): Promise<void> =>
-    account.settings.change(changes).catch(reportProblem);
+    reportOutcome("save", account.settings.change(changes));
 
   async function sync(): Promise<void> {
     account.outbox.syncNow();
-    await Promise.all([refreshPairing(account), account.status.refresh()]);
+    await Promise.all([account.status.refresh(), refreshPairing(account)]);
     setSyncedAt(new Date().toISOString());
   }
 
   async function askToLeave(action: string, leave: () => Promise<void>): Promise<void> {
-    const unsent = account.dictations
-      .all()
-      .filter((it) => !it.serverId && it.durationMs > 0).length;
-    const message = unsent
-      ? `You have ${counted(unsent, "unsent dictation")}. Unsent work stays on this device until you return to this office with this account.`
-      : "You have no unsent dictations.";
-    if (await confirm({ title: `${action}?`, message, action })) await leave();
+    if (await confirm(leaveQuestion(action, account.dictations.all()))) await leave();
   }
 
   return (
@@ -75,7 +72,7 @@ export default function Settings(): ReactNode {
           onChange={(quality) => change({ quality })}
         />
       </Labelled>
-      <Labelled label="Sending" hint={syncedAt && `Synced ${dateAndTime(syncedAt)}`}>
+      <Labelled label="Sending" hint={backlog || (syncedAt && `Synced ${dateAndTime(syncedAt)}`)}>
         <Group>
           <SwitchRow
             icon="wifi"

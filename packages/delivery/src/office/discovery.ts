@@ -1,10 +1,11 @@
 /** Finds the office behind an address, and its sign-in endpoints. */
 
-import { serverAddressSchema } from "@dictation/protocol";
+import { anyCaseObject, serverAddressSchema } from "@dictation/protocol";
 import { z } from "zod";
-import { type Clock, systemClock } from "../clock";
-import { exchange, type Fetch, successOf } from "./exchange";
+import { exchange, type Network } from "./exchange";
 import { OfficeError, strangeAnswer } from "./officeError";
+import { shortRequestError } from "./readAnswers";
+import { isPassingTrouble, successOf } from "./reply";
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, abort: true });
 
@@ -14,35 +15,36 @@ export const officeAddressSchema = z
     serverUrl: httpsUrlSchema,
     authorizationEndpoint: httpsUrlSchema,
     tokenEndpoint: httpsUrlSchema,
+    revocationEndpoint: httpsUrlSchema.optional(),
   })
   .refine((office) => new Set(Object.values(office).map((url) => new URL(url).origin)).size === 1);
 export type OfficeAddress = z.infer<typeof officeAddressSchema>;
 
-const configurationSchema = z.object({
-  issuer: z.string().transform((issuer) => issuer.replace(/\/$/, "")),
-  authorization_endpoint: z.string(),
-  token_endpoint: z.string(),
+const configurationSchema = anyCaseObject({
+  issuer: z.string().transform((issuer) => serverAddressSchema.safeParse(issuer).data ?? issuer),
+  authorizationEndpoint: z.string(),
+  tokenEndpoint: z.string(),
+  revocationEndpoint: z.string().catch(""),
 });
 
 /** A typed path may be the office's base or one of its pages, so the search walks up to the origin. */
 export async function discoverOffice(
   serverUrl: string,
-  fetch: Fetch,
-  clock: Clock = systemClock,
+  network: Network,
+  signal?: AbortSignal,
 ): Promise<OfficeAddress> {
   for (const base of basesOf(serverUrl)) {
     const url = `${base}/.well-known/openid-configuration`;
-    const reply = await exchange({ fetch, clock }, url, { method: "GET" });
+    const reply = await exchange(network, url, { method: "GET", signal });
     // Walking past an office that is only down could end at another office on the same host.
-    if (reply.status >= 500 || reply.status === 408 || reply.status === 429) break;
+    if (isPassingTrouble(reply)) throw shortRequestError(reply, network.clock.now());
     const configuration = successOf(configurationSchema, reply);
     if (!configuration || base.startsWith(`${configuration.issuer}/`)) continue;
-    const office = officeAddressSchema.safeParse({
-      serverUrl: base,
-      authorizationEndpoint: configuration.authorization_endpoint,
-      tokenEndpoint: configuration.token_endpoint,
-    });
-    if (office.success && configuration.issuer === base) return office.data;
+    const { issuer, revocationEndpoint, ...required } = { ...configuration, serverUrl: base };
+    const office =
+      officeAddressSchema.safeParse({ ...required, revocationEndpoint }).data ??
+      officeAddressSchema.safeParse(required).data;
+    if (office && issuer === base) return office;
     throw new OfficeError(
       "rejected",
       "This server sends its sign-in to a different address, so it cannot be linked. Ask your office for its exact address.",

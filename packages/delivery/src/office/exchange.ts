@@ -1,23 +1,20 @@
 /** One short request and its whole answer. Everything but the upload goes through here. */
 
-import { parseJson } from "@dictation/storage";
-import type { z } from "zod";
+import { LIMITS } from "@dictation/protocol";
 import type { Clock } from "../clock";
-import { noAnswer } from "./officeError";
+import { noAnswer, OfficeError } from "./officeError";
+import type { Reply } from "./reply";
 
 /** How long the office may stay silent. */
 export const TIMEOUT_MS = 30_000;
 
-export type Fetch = (url: string, init: RequestInit) => Promise<Pick<Response, "status" | "text">>;
+const TOO_LARGE = `The server's answer is larger than the ${LIMITS.replyBytes / 1e6} MB that this app reads. Ask your office about it.`;
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 export interface Network {
   fetch: Fetch;
   clock: Clock;
-}
-
-export interface Reply {
-  status: number;
-  body: string;
 }
 
 interface ShortRequest {
@@ -41,17 +38,23 @@ export async function exchange(
   try {
     const response = await fetch(url, {
       ...request,
-      headers: { Accept: "application/json", ...headers },
+      // The phones' `fetch` drops the `cache` option, and their caches must not keep recognized text.
+      headers: { Accept: "application/json", "Cache-Control": "no-cache, no-store", ...headers },
       // Following a redirect could carry a token to another server.
       redirect: "manual",
       credentials: "omit",
       cache: "no-store",
       signal: controller.signal,
     });
-    return { status: response.status, body: await orAbort(response.text(), controller.signal) };
+    return {
+      status: response.status,
+      retryAfter: response.headers.get("Retry-After"),
+      body: await orAbort(limitedTextOf(response), controller.signal),
+    };
   } catch (cause) {
+    abort();
     signal?.throwIfAborted();
-    throw noAnswer(cause);
+    throw cause instanceof OfficeError ? cause : noAnswer(cause);
   } finally {
     cancelTimeout();
     signal?.removeEventListener("abort", abort);
@@ -68,7 +71,14 @@ export function orAbort<Result>(work: Promise<Result>, signal?: AbortSignal): Pr
   });
 }
 
-/** Null unless the reply is a 2xx with a body of this shape. */
-export function successOf<Shape>(schema: z.ZodType<Shape>, reply: Reply): Shape | null {
-  return reply.status >= 200 && reply.status < 300 ? parseJson(reply.body, schema) : null;
+async function limitedTextOf({ body }: Response): Promise<string> {
+  const reader = body?.getReader();
+  const decoder = new TextDecoder();
+  let [text, bytes] = ["", 0];
+  for (let read = await reader?.read(); read?.value; read = await reader?.read()) {
+    bytes += read.value.length;
+    if (bytes > LIMITS.replyBytes) throw new OfficeError("unavailable", TOO_LARGE);
+    text += decoder.decode(read.value, { stream: true });
+  }
+  return text;
 }

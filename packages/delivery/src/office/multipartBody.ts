@@ -1,10 +1,14 @@
 /** Writes an upload's whole body to one file, since the phones' uploader sends nothing else. */
 
+import { messageOf } from "@dictation/protocol";
 import type { Disk } from "@dictation/storage";
+import { appendFile } from "../appendFile";
 import type { Upload } from "./officeApi";
 import { OfficeError } from "./officeError";
 
-const CHUNK_BYTES = 1024 * 1024;
+/** More than the metadata and the parts' headers can take. */
+const TEXT_BYTES = 256 * 1024;
+const NO_ROOM = "There is not enough free storage to send this dictation. Free some, then retry.";
 
 interface Part {
   head: string;
@@ -22,35 +26,51 @@ export function damagedAudio(): OfficeError {
   );
 }
 
+export function roomForBody({ audio, photos }: Upload): number {
+  return photos.reduce((sum, photo) => sum + photo.sizeBytes, audio.sizeBytes + TEXT_BYTES);
+}
+
 export async function writeBody(
   disk: Disk,
   path: string,
   upload: Upload,
   signal: AbortSignal,
 ): Promise<void> {
-  const parts = partsOf(upload);
-  const delimiter = `--${boundaryOf(upload)}`;
-  const chunk = new Uint8Array(CHUNK_BYTES);
-  const appendText = (text: string): Promise<void> =>
-    disk.append(path, new TextEncoder().encode(text));
-  try {
+  async function startAfresh(): Promise<void> {
     await disk.remove(path);
-    // Filling the disk would also end a take that is being recorded meanwhile.
-    const needed = parts.reduce((sum, { file }) => sum + (file?.sizeBytes ?? 0), CHUNK_BYTES);
-    if ((await disk.freeBytes()) < needed) throw noStorage();
-    for (const [index, { head, file }] of parts.entries()) {
+    if ((await disk.freeBytes()) < roomForBody(upload)) throw new OfficeError("local", NO_ROOM);
+  }
+  // Filling the disk would also end a take that is being recorded meanwhile.
+  await startAfresh();
+  try {
+    await writeParts(disk, path, upload, signal);
+  } catch (cause) {
+    if (signal.aborted || cause instanceof OfficeError) throw cause;
+    await startAfresh();
+    const message = `The upload could not be written to this phone's storage. ${messageOf(cause)}`;
+    throw new OfficeError("local", message, { cause });
+  }
+}
+
+async function writeParts(
+  disk: Disk,
+  path: string,
+  upload: Upload,
+  signal: AbortSignal,
+): Promise<void> {
+  const delimiter = `--${boundaryOf(upload)}`;
+  const body = await disk.openToAppend(path);
+  const appendText = (text: string): Promise<void> => body.append(new TextEncoder().encode(text));
+  try {
+    for (const [index, { head, file }] of partsOf(upload).entries()) {
       await appendText(`${index === 0 ? "" : "\r\n"}${delimiter}\r\n${head}`);
       if (!file) continue;
       if ((await disk.size(file.path)) !== file.sizeBytes) throw file.damaged();
-      for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_BYTES) {
-        signal.throwIfAborted();
-        await disk.append(path, chunk.subarray(0, await disk.read(file.path, offset, chunk)));
-      }
+      await appendFile(disk, file.path, body, signal);
     }
     await appendText(`\r\n${delimiter}--\r\n`);
-  } catch (cause) {
-    signal.throwIfAborted();
-    throw cause instanceof OfficeError ? cause : noStorage(cause);
+  } finally {
+    await body.close();
   }
 }
 
@@ -86,14 +106,6 @@ function partsOf({ metadata, audio, photos }: Upload): Part[] {
 function damagedPhoto(): OfficeError {
   return new OfficeError(
     "local",
-    "A photo is missing or damaged on this phone. Move the dictation back to Drafts and attach it again.",
-  );
-}
-
-function noStorage(cause?: unknown): OfficeError {
-  return new OfficeError(
-    "local",
-    "The upload could not be written to this phone's storage. Free some space, then tap Retry.",
-    cause,
+    "A photo is missing or damaged on this phone. Take the dictation back to Drafts and attach it again.",
   );
 }

@@ -1,23 +1,15 @@
 /** The contract that every `OfficeApi` keeps. */
 
+import { rm } from "node:fs/promises";
+import { join } from "node:path";
 import { aacFile } from "@dictation/office/testing/aacFile";
 import { startTestOffice } from "@dictation/office/testing/testOffice";
 import { SCRATCH_FOLDER } from "@dictation/storage";
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
-import {
-  discoverOffice,
-  httpOffice,
-  type OfficeApi,
-  systemClock,
-  Tokens,
-  type Upload,
-  uploadOf,
-  type UploadWatch,
-} from "..";
+import { type OfficeApi, type Upload, uploadOf, type UploadWatch } from "..";
 import { MemoryOffice } from "../../testing/memoryOffice";
-import { MemorySecretStore } from "../../testing/memorySecretStore";
-import { nodeSendFile } from "../../testing/nodeSendFile";
+import { clientOf, signInAt } from "../../testing/realSignIn";
 import { nextId, sampleDraft, writeAudio } from "../../testing/samples";
 import type { Attachment, Dictation } from "../dictation";
 
@@ -25,6 +17,7 @@ interface Subject {
   signIn(userName: string): Promise<OfficeApi>;
   setVersion(version: string): Promise<void>;
   setState(serverId: string, state: "in_progress" | "done", text?: string): Promise<void>;
+  drop(serverId: string): Promise<void>;
   held(): Promise<{ metadata: { id: string } }[]>;
   stop(): Promise<void>;
 }
@@ -37,6 +30,7 @@ async function inMemory(): Promise<Subject> {
     signIn: async (userName) => office.apiFor(userName, disk),
     setVersion: async (version) => void (office.version = version),
     setState: async (...change) => office.setState(...change),
+    drop: async (serverId) => void office.held.delete(serverId),
     held: async () => [...office.held.values()],
     stop: async () => office.held.clear(),
   };
@@ -44,19 +38,10 @@ async function inMemory(): Promise<Subject> {
 
 async function overHttps(): Promise<Subject> {
   const office = await startTestOffice();
-  const network = { fetch: office.fetch, clock: systemClock };
-  const address = await discoverOffice(`${office.url}/desk`, office.fetch);
   return {
-    async signIn(userName) {
-      const tokens = new Tokens({
-        office: address,
-        secretStore: new MemorySecretStore(),
-        ...network,
-      });
-      await tokens.redeem(await office.authorize(userName));
-      const sendFile = nodeSendFile(disk, office.caPem);
-      return httpOffice({ serverUrl: address.serverUrl, tokens, sendFile, disk, ...network });
-    },
+    signIn: async (userName) =>
+      clientOf(office, await signInAt(office, userName, `${office.url}/desk`), disk),
+    drop: (serverId) => rm(join(office.dataDir, "dictations", serverId), { recursive: true }),
     setVersion: (version) => office.restart({ version }),
     setState: office.setState,
     held: office.stored,
@@ -160,8 +145,11 @@ describe.each([
   test("keeps two authors apart, even under one id", async () => {
     const upload = await uploadBy(lawyer);
     const { serverId } = await lawyer.upload(upload, watch());
-    await expect(doctor.upload(upload, watch())).rejects.toMatchObject({ kind: "refused" });
-    await expect(doctor.getStatus(serverId)).rejects.toMatchObject({ kind: "rejected" });
+    await expect(doctor.upload(upload, watch())).rejects.toMatchObject({
+      kind: "forbidden",
+      message: expect.stringContaining("author code"),
+    });
+    await expect(doctor.getStatus(serverId)).rejects.toMatchObject({ kind: "dropped" });
     const doctors = await uploadBy(doctor, { id: upload.metadata.id });
     expect((await doctor.upload(doctors, watch())).serverId).not.toBe(serverId);
   });
@@ -194,6 +182,16 @@ describe.each([
       reason,
     );
     expect(await copiesOf(upload)).toEqual([]);
+  });
+
+  test("says when it has dropped a dictation, and takes the same upload again", async () => {
+    const upload = await uploadBy(lawyer);
+    const { serverId } = await lawyer.upload(upload, watch());
+    await office.drop(serverId);
+    await expect(lawyer.getStatus(serverId)).rejects.toMatchObject({ kind: "dropped" });
+    const again = await lawyer.upload(upload, watch());
+    expect(await lawyer.getStatus(again.serverId)).toMatchObject({ state: "sent" });
+    expect(await copiesOf(upload)).toHaveLength(1);
   });
 
   test("reports the state, the history and the text", async () => {

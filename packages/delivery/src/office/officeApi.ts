@@ -24,6 +24,7 @@ export interface Upload {
 
 export interface UploadWatch {
   signal: AbortSignal;
+  wifiOnly?: boolean;
   /** Awaited before each transfer. If it rejects, nothing leaves the phone. */
   beforeFirstByte(): Promise<void>;
   /** Called only when more bytes have left. */
@@ -36,8 +37,8 @@ export function uploadOf(dictation: Dictation, authorCode: string): Upload {
   if (!metadata || !dictation.audio) {
     throw new OfficeError(
       "local",
-      "This dictation's details are incomplete. Move it back to Drafts and check them.",
-      error,
+      "This dictation's details are incomplete. Take it back to Drafts and check them.",
+      { cause: error },
     );
   }
   return { metadata, audio: dictation.audio, photos: dictation.attachments };

@@ -5,11 +5,10 @@ import { startTestOffice, type TestOffice } from "@dictation/office/testing/test
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { nodeDisk } from "@dictation/storage/testing/nodeDisk";
 import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
-import { discoverOffice, httpOffice, Outbox, systemClock, Tokens } from "..";
+import { Outbox, systemClock, type Tokens } from "..";
 import { type FaultyProxy, type Passage, startFaultyProxy } from "../../testing/faultyProxy";
-import { MemorySecretStore } from "../../testing/memorySecretStore";
 import { MemoryStore } from "../../testing/memoryStore";
-import { nodeSendFile } from "../../testing/nodeSendFile";
+import { clientOf, signInAt } from "../../testing/realSignIn";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
 
 const PATIENTLY = { timeout: 50_000 };
@@ -25,14 +24,7 @@ beforeEach(async () => {
   office = await startTestOffice();
   proxy = await startFaultyProxy(office, handle);
   await office.restart({ origin: proxy.url });
-  const address = await discoverOffice(proxy.url, office.fetch);
-  tokens = new Tokens({
-    office: address,
-    secretStore: new MemorySecretStore(),
-    fetch: office.fetch,
-    clock: systemClock,
-  });
-  await tokens.redeem(await office.authorize("lawyer"));
+  tokens = await signInAt(office, "lawyer", proxy.url);
   return async () => {
     proxy.stop();
     await office.stop();
@@ -40,15 +32,7 @@ beforeEach(async () => {
 });
 
 async function launch(disk: MemoryDisk, store: MemoryStore): Promise<Outbox> {
-  const sendFile = nodeSendFile(disk, office.caPem);
-  const api = httpOffice({
-    serverUrl: proxy.url,
-    tokens,
-    fetch: office.fetch,
-    sendFile,
-    disk,
-    clock: systemClock,
-  });
+  const api = clientOf(office, tokens, disk);
   const outbox = new Outbox({
     api,
     store,
@@ -97,6 +81,21 @@ test("29 MB that break off at 60%, with the app killed during the retry, arrive 
   expect(audio?.sizeBytes).toBeGreaterThan(28_800_000);
   expect(await nodeDisk(stored[0]!.folder).sha256("audio.m4a")).toBe(audio?.sha256);
   expect(onTrouble).not.toHaveBeenCalled();
+});
+
+test("ending a sign-in revokes both its tokens at the office", async () => {
+  const { value } = await tokens.replace(await tokens.current());
+  const [{ body }] = handle.mock.lastCall!;
+  const statusOf = async (path, request) =>
+    (await office.fetch(proxy.url + path, { method: "POST", ...request })).status;
+  const tryBoth = () =>
+    Promise.all([
+      statusOf("/pair", { headers: { Authorization: `Bearer ${value}` } }),
+      statusOf("/oidc/token", { body: new URLSearchParams(String(body)) }),
+    ]);
+  expect(await tryBoth()).toEqual([200, 200]);
+  await tokens.end();
+  await expect.poll(tryBoth, PATIENTLY).toEqual([401, 400]);
 });
 
 test("a redirect to another origin is not followed, and nothing is uploaded", async () => {

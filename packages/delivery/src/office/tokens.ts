@@ -1,23 +1,13 @@
-/** Gets an office's tokens and keeps them fresh. */
-
-import { parseJson } from "@dictation/storage";
-import { z } from "zod";
+import { NewerFormatError } from "@dictation/storage";
+import AsyncLock from "async-lock";
 import type { Authorization, SecretStore } from "../platform";
-import { type OfficeAddress, officeAddressSchema } from "./discovery";
-import { exchange, type Network, successOf } from "./exchange";
-import { signInRefused, strangeAnswer } from "./officeError";
-import { isRefusal } from "./replies";
-import { type SignIn, SignInStore } from "./signInStore";
+import type { OfficeAddress } from "./discovery";
+import type { Network } from "./exchange";
+import { OfficeError, signInRefused } from "./officeError";
+import { requestGrant, revoke } from "./signInRequests";
+import { readSignIn, removeSignIn, type SignIn, writeSignIn } from "./signInStore";
 
-const RENEWAL_MARGIN_MS = 60_000;
-
-const grantSchema = z.object({
-  // It goes into a header, so it may hold visible ASCII only.
-  access_token: z.string().regex(/^[!-~]+$/),
-  refresh_token: z.string().nullish(),
-  expires_in: z.coerce.number().positive().nullish(),
-});
-const invalidGrantSchema = z.object({ error: z.literal("invalid_grant") });
+const LOCKED = "Your sign-in cannot be read just now. Unlock the phone.";
 
 export interface AccessToken {
   value: string;
@@ -25,100 +15,99 @@ export interface AccessToken {
   isExpiring(): boolean;
 }
 
-/** The access tokens of one sign-in. Both calls are refused once that sign-in has ended. */
-export interface Credentials {
-  current(): Promise<AccessToken>;
-  replace(stale: AccessToken): Promise<AccessToken>;
-}
-
-interface TokensOptions extends Network {
+export interface TokensOptions extends Network {
   office: OfficeAddress;
   secretStore: SecretStore;
 }
 
+/** Keeps one sign-in's tokens fresh. End it before the next sign-in begins. */
 export class Tokens {
-  private readonly office: OfficeAddress;
-  private readonly store: SignInStore;
-  private readonly network: Network;
+  private hasEnded = false;
+  private readonly lock = new AsyncLock();
 
-  constructor({ office, secretStore, fetch, clock }: TokensOptions) {
-    this.office = officeAddressSchema.parse(office);
-    this.store = SignInStore.of(secretStore);
-    this.network = { fetch, clock };
-  }
+  /** Takes up the sign-in that the secret store holds. */
+  constructor(private readonly options: TokensOptions) {}
 
-  /** Begins a sign-in in place of any other. An `OfficeApi` made before this does not share in it. */
-  async redeem({ code, codeVerifier, clientId, redirectUri }: Authorization): Promise<void> {
-    const { generation } = this.store;
-    const signIn = await this.requestGrant(clientId, {
+  /** Begins a sign-in. */
+  static async redeem(
+    options: TokensOptions,
+    { code, codeVerifier, clientId, redirectUri }: Authorization,
+    signal?: AbortSignal,
+  ): Promise<Tokens> {
+    const form = {
       grant_type: "authorization_code",
       code,
       code_verifier: codeVerifier,
       redirect_uri: redirectUri,
-    });
-    await this.store.replace(generation, signIn);
-  }
-
-  forget(): Promise<void> {
-    return this.store.replace(this.store.generation, null);
-  }
-
-  /** Binds to whoever is signed in now, and gives out their tokens only for the office that issued them. */
-  credentialsFor(serverUrl: string): Credentials {
-    const { generation } = this.store;
-    const replace = async (stale: AccessToken): Promise<AccessToken> =>
-      this.accessTokenOf(
-        await this.store.renew(generation, (signIn) => this.refresh(signIn, stale)),
-      );
-    const current = async (): Promise<AccessToken> => {
-      const signIn = await this.store.read(generation);
-      if (signIn.serverUrl !== serverUrl || serverUrl !== this.office.serverUrl)
-        throw signInRefused();
-      const token = this.accessTokenOf(signIn);
-      return token.isExpiring() && signIn.refreshToken ? replace(token) : token;
+      client_id: clientId,
     };
-    return { current, replace };
+    const signIn = await requestGrant(options, options.office, form, signal);
+    const tokens = new Tokens(options);
+    await tokens.withSecrets(removeSignIn);
+    await tokens.withSecrets((secrets) => writeSignIn(secrets, signIn));
+    return tokens;
+  }
+
+  /** The only office that these tokens may go to. */
+  get serverUrl(): string {
+    return this.options.office.serverUrl;
+  }
+
+  async current(): Promise<AccessToken> {
+    const signIn = await this.read();
+    const token = this.accessTokenOf(signIn);
+    return token.isExpiring() && signIn.refreshToken ? this.replace(token) : token;
+  }
+
+  /** Runs one refresh at a time, and none if another caller's came first. */
+  replace(stale: AccessToken): Promise<AccessToken> {
+    return this.lock.acquire("refresh", async () => {
+      const signIn = await this.read();
+      const isStale = signIn.accessToken === stale.value;
+      return this.accessTokenOf(isStale ? await this.refresh(signIn) : signIn);
+    });
+  }
+
+  /** Resolves once the tokens have left the phone. Revoking them is tried once, and not waited for. */
+  async end(): Promise<void> {
+    const last = this.read();
+    const removed = this.withSecrets(async (secrets) => {
+      this.hasEnded = true;
+      await removeSignIn(secrets);
+    });
+    void Promise.allSettled([last.then((signIn) => revoke(this.options, signIn))]);
+    await removed;
+  }
+
+  private async read(): Promise<SignIn> {
+    const signIn = await this.withSecrets(readSignIn);
+    if (signIn?.serverUrl !== this.serverUrl) throw signInRefused();
+    return signIn;
+  }
+
+  private async refresh({ clientId, refreshToken }: SignIn): Promise<SignIn> {
+    if (!refreshToken) throw signInRefused();
+    const form = { grant_type: "refresh_token", refresh_token: refreshToken, client_id: clientId };
+    const renewed = await requestGrant(this.options, this.options.office, form);
+    await this.withSecrets((secrets) => writeSignIn(secrets, renewed));
+    return renewed;
   }
 
   private accessTokenOf({ accessToken, renewAt }: SignIn): AccessToken {
     return {
       value: accessToken,
-      isExpiring: () => renewAt !== null && this.network.clock.now() >= renewAt,
+      isExpiring: () => renewAt !== null && this.options.clock.now() >= renewAt,
     };
   }
 
-  private async refresh(signIn: SignIn, stale: AccessToken): Promise<SignIn> {
-    // Another caller's refresh came first.
-    if (signIn.accessToken !== stale.value) return signIn;
-    if (!signIn.refreshToken) throw signInRefused();
-    const renewed = await this.requestGrant(signIn.clientId, {
-      grant_type: "refresh_token",
-      refresh_token: signIn.refreshToken,
+  /** Once this sign-in has ended, the secret store may hold the next user's. */
+  private withSecrets<Result>(job: (secrets: SecretStore) => Promise<Result>): Promise<Result> {
+    return this.lock.acquire("secrets", async () => {
+      if (this.hasEnded) throw signInRefused();
+      return job(this.options.secretStore).catch((cause: unknown) => {
+        const message = cause instanceof NewerFormatError ? cause.message : LOCKED;
+        throw new OfficeError("secretsLocked", message, { cause });
+      });
     });
-    return { ...renewed, refreshToken: renewed.refreshToken ?? signIn.refreshToken };
   }
-
-  private async requestGrant(clientId: string, form: Record<string, string>): Promise<SignIn> {
-    const askedAt = this.network.clock.now();
-    const reply = await exchange(this.network, this.office.tokenEndpoint, {
-      method: "POST",
-      headers: { "Content-Type": "application/x-www-form-urlencoded" },
-      body: new URLSearchParams({ ...form, client_id: clientId }).toString(),
-    });
-    const isInvalidGrant = reply.status < 500 && parseJson(reply.body, invalidGrantSchema);
-    if (isRefusal(reply) || isInvalidGrant) throw signInRefused();
-    const grant = successOf(grantSchema, reply);
-    if (!grant) throw strangeAnswer();
-    return {
-      serverUrl: this.office.serverUrl,
-      clientId,
-      accessToken: grant.access_token,
-      refreshToken: grant.refresh_token || null,
-      renewAt: grant.expires_in ? askedAt + usableMs(grant.expires_in * 1000) : null,
-    };
-  }
-}
-
-function usableMs(lifetimeMs: number): number {
-  return Math.max(lifetimeMs - RENEWAL_MARGIN_MS, lifetimeMs / 2);
 }

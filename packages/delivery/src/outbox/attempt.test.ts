@@ -5,7 +5,7 @@ import { nextId, RECIPIENTS } from "../../testing/samples";
 import { pass, signedInPhone } from "../../testing/scriptedPhone";
 import { delay, json, LOGIN_PAGE, silence } from "../../testing/scriptedWire";
 import type { Dictation } from "../dictation";
-import { canReturnToDrafts } from "./transitions";
+import { canReturnToDrafts } from "./waysOut";
 
 const TOO_LARGE = json(413, { error: "too_large", message: "The upload is too large." });
 const CONNECTION_LOST = new Error("The network connection was lost.");
@@ -45,7 +45,9 @@ test("a 4xx fails at once with the office's words, and the dictation can go back
   const id = await phone.send();
   expect(phone.record(id)).toMatchObject({
     state: "failed",
-    errorMessage: "The upload is too large.",
+    errorMessage: expect.stringMatching(
+      /too large for the office's server.*The upload is too large/,
+    ),
   });
   await phone.outbox.returnToDrafts(id);
   expect(phone.record(id)).toMatchObject({
@@ -71,19 +73,29 @@ test("a 4xx after a broken attempt, or a 409, does not free the dictation for ed
   }
 });
 
-test.each([401, 403])(
-  "a lasting %i asks for a new sign-in once, and loses nothing",
-  async (status) => {
-    const phone = await signedInPhone();
-    phone.sendFile.mockResolvedValue(json(status, {}));
-    await phone.send();
-    await phone.send();
-    await pass(600_000);
-    expect(phone.onRefused).toHaveBeenCalledOnce();
-    const waiting = { state: "queued", delivery: { failures: 0, mayBeAtOffice: false } };
-    expect(phone.store.all()).toMatchObject([waiting, waiting]);
-  },
-);
+test("a lapsed sign-in asks for a new one once, and loses nothing", async () => {
+  const phone = await signedInPhone();
+  phone.sendFile.mockResolvedValue(json(401, {}));
+  phone.wire.token.mockResolvedValue(json(400, { error: "invalid_grant" }));
+  await phone.send();
+  await phone.send();
+  await pass(600_000);
+  expect(phone.onRefused).toHaveBeenCalledOnce();
+  const waiting = { state: "queued", delivery: { failures: 0, mayBeAtOffice: false } };
+  expect(phone.store.all()).toMatchObject([waiting, waiting]);
+});
+
+test("a 403 fails its dictation with the reason, and after one sign-in the rest go", async () => {
+  const phone = await signedInPhone();
+  phone.sendFile.mockResolvedValueOnce(json(403, { error: "no", message: "Not for this ward." }));
+  const [refused, other] = [await phone.send(), await phone.send()];
+  await phone.signIn("lawyer");
+  await phone.launch();
+  const reason = expect.stringContaining("Not for this ward.");
+  expect(phone.onRefused.mock.calls).toEqual([[reason]]);
+  expect(phone.record(refused)).toMatchObject({ state: "failed", errorMessage: reason });
+  expect(phone.received).toMatchObject([{ id: other }]);
+});
 
 test("uploads that outlast their tokens sign nobody out", async () => {
   const phone = await signedInPhone();
@@ -143,15 +155,15 @@ test("a failed encoding fails the dictation with its reason, and nothing is sent
 });
 
 test.each([
-  ["is known to be full", 300],
-  ["fills up meanwhile", 2 ** 40],
+  ["is known to be full", 300, /not enough free storage/],
+  ["fails for its own reason", 2 ** 40, /could not be written.*ENOSPC/],
 ])(
   "if the disk %s, no part of a body is sent or left, and Retry works later",
-  async (_when, reported) => {
+  async (_when, reported, reason) => {
     const phone = await signedInPhone();
     Object.assign(phone.disk, { free: 300, freeBytes: async () => reported });
     const id = await phone.send();
-    expect(phone.record(id).errorMessage).toMatch(/Free some space/);
+    expect(phone.record(id).errorMessage).toMatch(reason);
     expect([...phone.disk.files.keys()]).toEqual([`${id}/audio.m4a`]);
     expect(phone.sendFile).not.toHaveBeenCalled();
     Object.assign(phone.disk, { free: 2 ** 40, freeBytes: async () => 2 ** 40 });
@@ -160,6 +172,13 @@ test.each([
     expect(phone.record(id)).toMatchObject({ state: "sent", errorMessage: null });
   },
 );
+
+test("room is made for the body before it is written", async () => {
+  const phone = await signedInPhone();
+  phone.disk.free = 300;
+  phone.makeRoom.mockImplementation(async (bytes) => void (phone.disk.free = bytes));
+  expect(phone.record(await phone.send()).state).toBe("sent");
+});
 
 test.each<[string, (next: Dictation) => boolean, number]>([
   ["the encoded audio", ({ audio }) => audio !== null, 0],

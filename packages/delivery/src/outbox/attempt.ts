@@ -1,10 +1,13 @@
 /** One step for one dictation: a probe of the office, then either the encoding or the upload. */
 
-import { messageOf, usableCodecs } from "@dictation/protocol";
+import { type Codec, messageOf } from "@dictation/protocol";
 import type { Clock } from "../clock";
+import { logOf } from "../deliveryLog";
 import { type DeviceState, uploadBlocker } from "../deviceState";
 import type { Dictation } from "../dictation";
 import type { DictationStore } from "../dictationStore";
+import { TIMEOUT_MS } from "../office/exchange";
+import { roomForBody } from "../office/multipartBody";
 import { type OfficeApi, uploadOf } from "../office/officeApi";
 import { OfficeError, signInRefused } from "../office/officeError";
 import { StallWatch } from "./stallWatch";
@@ -13,7 +16,7 @@ import { acknowledged, afterFailure, attempted, interrupted } from "./transition
 /** Renders, encodes and checks the audio. It rejects with a sentence for the author. */
 export type PrepareAudio = (
   dictation: Dictation,
-  job: { codecs: string[]; signal: AbortSignal; onProgress(fraction: number): void },
+  job: { codecs: Codec[]; signal: AbortSignal; onProgress(fraction: number): void },
 ) => Promise<NonNullable<Dictation["audio"]>>;
 
 export interface AttemptOptions {
@@ -22,45 +25,43 @@ export interface AttemptOptions {
   clock: Clock;
   authorCode: string;
   prepareAudio: PrepareAudio;
+  /** Frees what storage can be spared, until this much is free. */
+  makeRoom?(bytes: number): Promise<unknown>;
 }
 
-/** What an attempt means for the queue. With "recorded", the record says all there is to say. */
-export type Outcome =
-  | "recorded"
-  | "brokeInBackground"
-  | "unreachable"
-  | "secretsLocked"
-  | "refused";
+/** How an attempt went wrong, and the record as that left it. */
+export interface Failure {
+  error: OfficeError;
+  dictation: Dictation;
+  brokeInBackground: boolean;
+}
 
-const STALLED = "The upload made no progress for 30 seconds. Check your network and try again.";
 const WRONG_CODEC =
   "Your office does not take this audio format. Ask it to accept Opus, or dictate on a phone.";
 
 export class Attempt {
-  readonly dictation: Dictation;
   /** Null until the office has answered the probe. */
   progress: { kind: "preparing" | "uploading"; fraction: number } | null = null;
-  private readonly options: AttemptOptions;
-  private readonly onProgress: () => void;
   private readonly controller = new AbortController();
   private readonly stallWatch: StallWatch;
 
   constructor(
-    dictation: Dictation,
-    options: AttemptOptions,
-    device: DeviceState,
-    onProgress: () => void,
+    readonly dictation: Dictation,
+    private readonly options: AttemptOptions,
+    private device: DeviceState,
+    private readonly onProgress: () => void,
   ) {
-    this.dictation = dictation;
-    this.options = options;
-    this.onProgress = onProgress;
-    this.stallWatch = new StallWatch(options.clock, device.foreground, () =>
-      this.controller.abort(new OfficeError("broken", STALLED)),
-    );
+    this.stallWatch = new StallWatch(options.clock, device.foreground, (afterMs) => {
+      const what =
+        this.progress?.fraction === 1
+          ? "The office did not confirm the upload within"
+          : "The upload made no progress for";
+      this.controller.abort(new OfficeError("broken", `${what} ${afterMs / 1000} seconds.`));
+    });
   }
 
   /** Rejects only with trouble that is not the office's, such as a failed save. */
-  async run(): Promise<Outcome> {
+  async run(): Promise<Failure | null> {
     const { api, authorCode } = this.options;
     const { signal } = this.controller;
     try {
@@ -69,13 +70,13 @@ export class Attempt {
       signal.throwIfAborted();
       // Encoding can take minutes, so the upload gets a probe and a turn in the queue of its own.
       await (this.dictation.audio ? this.upload(codecs) : this.prepare(codecs));
-      return "recorded";
+      return null;
     } catch (caught) {
       const error: unknown = signal.aborted ? signal.reason : caught;
       if (error instanceof OfficeError) return this.recordFailure(error);
       if (!signal.aborted) throw error;
       if (this.options.store.get(this.dictation.id)) await this.update(interrupted);
-      return "recorded";
+      return null;
     }
   }
 
@@ -85,10 +86,13 @@ export class Attempt {
 
   setDeviceState(device: DeviceState): void {
     this.stallWatch.setForeground(device.foreground);
-    if (uploadBlocker(device) && this.progress?.kind !== "preparing") this.cancel();
+    // A transfer that began without Wi-Fi only may be one that cannot be stopped in the background.
+    const mustEnd = uploadBlocker(device) || (device.wifiOnly && !this.device.wifiOnly);
+    if (mustEnd && this.progress?.kind !== "preparing") this.cancel();
+    this.device = device;
   }
 
-  private async prepare(codecs: string[]): Promise<void> {
+  private async prepare(codecs: Codec[]): Promise<void> {
     const { prepareAudio, store } = this.options;
     const job = {
       codecs,
@@ -96,7 +100,7 @@ export class Attempt {
       onProgress: this.beginPhase("preparing"),
     };
     const audio = await prepareAudio(this.dictation, job).catch((cause: unknown) => {
-      throw new OfficeError("local", messageOf(cause), cause);
+      throw new OfficeError("local", messageOf(cause), { cause });
     });
     try {
       await this.updateUnlessCancelled((current) => ({ ...current, audio }));
@@ -106,20 +110,23 @@ export class Attempt {
     }
   }
 
-  private async upload(codecs: string[]): Promise<void> {
-    const { api, authorCode, clock } = this.options;
+  private async upload(codecs: Codec[]): Promise<void> {
+    const { api, authorCode, clock, makeRoom } = this.options;
     const upload = uploadOf(this.dictation, authorCode);
-    if (!usableCodecs(codecs).includes(upload.audio.codec))
-      throw new OfficeError("local", WRONG_CODEC);
+    if (!codecs.includes(upload.audio.codec)) throw new OfficeError("local", WRONG_CODEC);
     const report = this.beginPhase("uploading");
+    // A slow office gets through in the end: each attempt waits twice as long for the receipt.
+    const receiptMs = TIMEOUT_MS * 2 ** logOf(this.dictation).failures;
+    await makeRoom?.(roomForBody(upload));
     const transfer = api.upload(upload, {
       signal: this.controller.signal,
+      wifiOnly: this.device.wifiOnly,
       beforeFirstByte: async () => {
         await this.updateUnlessCancelled(attempted);
         this.stallWatch.start();
       },
       onProgress: (fraction) => {
-        this.stallWatch.countAnew();
+        this.stallWatch.countAnew(fraction < 1 ? TIMEOUT_MS : receiptMs);
         report(fraction);
       },
     });
@@ -127,19 +134,21 @@ export class Attempt {
     await this.update((current) => acknowledged(current, serverId, clock.now()));
   }
 
-  private async recordFailure(error: OfficeError): Promise<Outcome> {
-    const { clock, store } = this.options;
+  private async recordFailure(error: OfficeError): Promise<Failure> {
+    const { api, clock, store } = this.options;
     const { kind } = error;
-    if (kind === "broken" && this.stallWatch.sawBackground) {
-      await this.update(interrupted);
-      return "brokeInBackground";
-    }
-    await this.update((current) => afterFailure(current, this.dictation, error, clock.now()));
     const { audio } = this.dictation;
+    const brokeInBackground = kind === "broken" && this.stallWatch.sawBackground;
+    const dictation = await this.update((current) =>
+      brokeInBackground
+        ? interrupted(current)
+        : afterFailure(current, this.dictation, error, clock.now()),
+    );
     if (kind === "damagedAudio" && audio) await store.removeFile(audio.path);
-    return kind === "unreachable" || kind === "secretsLocked" || kind === "refused"
-      ? kind
-      : "recorded";
+    // The recipient may have left, and the author will want today's list to choose another.
+    if (kind === "rejected" && this.progress)
+      await Promise.allSettled([api.pair(this.controller.signal)]);
+    return { error, dictation, brokeInBackground };
   }
 
   /** Returns the phase's progress reporter, which passes on whole percents only. */

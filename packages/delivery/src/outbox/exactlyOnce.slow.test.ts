@@ -115,7 +115,7 @@ test("200 dictations reach the office once each, through every kind of fault", a
   await office.restart({ origin: proxy.url });
 
   const { fetch } = office;
-  const address = await discoverOffice(proxy.url, fetch);
+  const address = await discoverOffice(proxy.url, { fetch, clock: systemClock });
   let secretStore = new MemorySecretStore();
   let disk = new MemoryDisk();
   let store = new MemoryStore(
@@ -127,7 +127,7 @@ test("200 dictations reach the office once each, through every kind of fault", a
   function connect(apiClock: Clock): OfficeApi {
     const tokens = new Tokens({ office: address, secretStore, fetch, clock: apiClock });
     const sendFile = nodeSendFile(disk, office.caPem);
-    return httpOffice({ serverUrl: proxy.url, tokens, fetch, sendFile, disk, clock: apiClock });
+    return httpOffice({ tokens, fetch, sendFile, disk, clock: apiClock });
   }
 
   function newOutbox(ownDisk: MemoryDisk): Outbox {
@@ -155,7 +155,8 @@ test("200 dictations reach the office once each, through every kind of fault", a
     await Promise.all([killed.stop(), outbox.start()]);
   }
 
-  await new Tokens({ office: address, secretStore, fetch, clock: systemClock }).redeem(
+  await Tokens.redeem(
+    { office: address, secretStore, fetch, clock: systemClock },
     await office.authorize("lawyer"),
   );
   const { profile } = await connect(systemClock).pair();

@@ -3,19 +3,12 @@
 import { expect, test, vi } from "vitest";
 import { pairingFor, RECIPIENTS, sampleDraft } from "../../testing/samples";
 import { pass, signedInPhone } from "../../testing/scriptedPhone";
-import {
-  authorizationOf,
-  delay,
-  json,
-  LOGIN_PAGE,
-  silence,
-  tokenOf,
-} from "../../testing/scriptedWire";
+import { delay, json, LOGIN_PAGE, silence, tokenOf } from "../../testing/scriptedWire";
 
 test("five taps on Send deliver one dictation under its default title", async () => {
   const phone = await signedInPhone();
   const id = phone.store.add(sampleDraft());
-  await Promise.all(Array.from({ length: 5 }, () => phone.outbox.send(id, RECIPIENTS)));
+  await Promise.all(Array.from({ length: 5 }, () => phone.outbox.send(id, RECIPIENTS, "edits")));
   await pass();
   await phone.outbox.send(id, RECIPIENTS);
   await phone.outbox.retry(id);
@@ -24,6 +17,7 @@ test("five taps on Send deliver one dictation under its default title", async ()
   expect(phone.record(id)).toMatchObject({
     state: "sent",
     serverId: `at-${id}`,
+    frozenEdits: undefined,
     events: [{ state: "queued" }, { state: "sent" }],
   });
   expect(phone.progress).toEqual({});
@@ -78,14 +72,28 @@ test("behind a Wi-Fi login page nothing is uploaded or fails, and a timer finds 
   expect(phone.received).toHaveLength(2);
 });
 
-test("Sync now does not wait for the timer", async () => {
+test.each(["the probe", "the upload"])(
+  "after %s broke, Sync now does not wait for the timer",
+  async (step) => {
+    const phone = await signedInPhone();
+    (step === "the probe" ? phone.wire.pair : phone.sendFile).mockRejectedValueOnce(
+      new TypeError("Network request failed"),
+    );
+    const id = await phone.send();
+    expect(phone.record(id).state).toBe("queued");
+    phone.outbox.syncNow();
+    await pass();
+    expect(phone.record(id).state).toBe("sent");
+  },
+);
+
+test("turning on Wi-Fi only begins a running upload again, as one that keeps to Wi-Fi", async () => {
   const phone = await signedInPhone();
-  phone.wire.pair.mockRejectedValueOnce(new TypeError("Network request failed"));
+  phone.sendFile.mockImplementationOnce(silence);
   const id = await phone.send();
-  expect(phone.record(id).state).toBe("queued");
-  phone.outbox.syncNow();
-  await pass();
-  expect(phone.record(id).state).toBe("sent");
+  await phone.set({ wifiOnly: true });
+  expect(phone.sendFile.mock.calls.map(([{ wifiOnly }]) => wifiOnly)).toEqual([false, true]);
+  expect(phone.record(id)).toMatchObject({ state: "sent", delivery: { failures: 0 } });
 });
 
 test("while the secret store is locked it stays linked and queued, and then sends", async () => {
@@ -93,7 +101,7 @@ test("while the secret store is locked it stays linked and queued, and then send
   phone.secretStore.locked = true;
   const id = await phone.send();
   await pass(600_000);
-  expect(phone.progress[id]).toEqual({ kind: "waiting", reason: "secretsLocked" });
+  expect(phone.progress[id]).toMatchObject({ message: expect.stringMatching(/Unlock the phone/) });
   phone.secretStore.locked = false;
   await pass(30_000);
   expect(phone.record(id).state).toBe("sent");
@@ -104,12 +112,12 @@ test("one author's queue never goes under another's sign-in, and goes once when 
   const phone = await signedInPhone();
   await phone.set({ connection: "offline" });
   await phone.send();
-  await phone.newTokens().redeem(authorizationOf("doctor"));
+  await phone.signIn("doctor");
   await phone.set({ connection: "other" });
   await phone.kill();
   await phone.launch();
   expect(phone.onRefused).toHaveBeenCalledTimes(2);
-  await phone.newTokens().redeem(authorizationOf("lawyer"));
+  await phone.signIn("lawyer");
   await phone.launch();
   expect(phone.sendFile.mock.calls.map(([request]) => tokenOf(request))).toEqual([
     "lawyer-access-3",

@@ -9,23 +9,25 @@ import {
   isWorthRetryingNow,
   uploadBlocker,
 } from "../deviceState";
-import type { Dictation } from "../dictation";
-import { Attempt, type AttemptOptions, type Outcome } from "./attempt";
+import { type Dictation, isInQueue } from "../dictation";
+import { Attempt, type AttemptOptions, type Failure } from "./attempt";
+import { CONSEQUENCES } from "./consequences";
 import { queueOf, Schedule } from "./schedule";
 import { frozen, interrupted, retried, returnedToDrafts } from "./transitions";
 
 export interface OutboxOptions extends AttemptOptions {
   device: DeviceState;
+  /** Keeps the app from being suspended while `job` runs, as far as the system allows. */
+  withBackgroundTime?<Result>(job: () => Promise<Result>): Promise<Result>;
   /** The whole picture each time. A dictation that only waits for its turn has no entry. */
   onProgress(byId: Record<string, SendProgress>): void;
   /** The sign-in was refused. The outbox has stopped, and its dictations stay queued. */
-  onRefused(): void;
+  onRefused(reason: string): void;
   /** Trouble that no record can show, such as a failed save. The dictation is tried again later. */
   onError(error: unknown): void;
 }
 
 export class Outbox {
-  private readonly options: OutboxOptions;
   private readonly schedule: Schedule;
   /** A new Send must not begin to encode while the last one's file is still being removed. */
   private readonly lock = new AsyncLock();
@@ -37,8 +39,7 @@ export class Outbox {
   private attemptEnded: Promise<void> = Promise.resolve();
   private cancelTimer: CancelTimer | undefined;
 
-  constructor(options: OutboxOptions) {
-    this.options = options;
+  constructor(private readonly options: OutboxOptions) {
     this.device = options.device;
     this.schedule = new Schedule(options.clock);
   }
@@ -69,22 +70,22 @@ export class Outbox {
     this.advance();
   }
 
-  /** Tries an unreachable office again at once. */
+  /** Ends every wait, but for one that the office asked for. */
   syncNow(): void {
-    this.schedule.endPauses();
-    this.advance();
+    const { store, onError } = this.options;
+    this.retry(...queueOf(store.all()).map(({ id }) => id)).catch(onError);
   }
 
   /** Resolves once the dictation is safely queued. Rejects with the send check's problems. */
   send(id: string, recipients: readonly Recipient[], frozenEdits: string): Promise<void> {
-    return this.enqueue(id, (draft) =>
+    return this.enqueue([id], (draft) =>
       frozen(draft, recipients, frozenEdits, this.options.clock.now()),
     );
   }
 
   /** Gives a failed dictation a full set of retries, or ends a queued one's wait for its next. */
-  retry(id: string): Promise<void> {
-    return this.enqueue(id, (dictation) => retried(dictation, this.options.clock.now()));
+  retry(...ids: string[]): Promise<void> {
+    return this.enqueue(ids, (dictation) => retried(dictation, this.options.clock.now()));
   }
 
   /** Rejects if the office may hold the dictation. */
@@ -108,9 +109,14 @@ export class Outbox {
     });
   }
 
-  private async enqueue(id: string, change: (current: Dictation) => Dictation): Promise<void> {
-    await this.lock.acquire("queue", () => this.options.store.update(id, change));
-    this.syncNow();
+  private async enqueue(ids: string[], change: (current: Dictation) => Dictation): Promise<void> {
+    try {
+      for (const id of ids)
+        await this.lock.acquire("queue", () => this.options.store.update(id, change));
+    } finally {
+      this.schedule.endPauses();
+      this.advance();
+    }
   }
 
   /** Begins the next attempt, or sets a timer for it. */
@@ -130,9 +136,13 @@ export class Outbox {
   }
 
   private async work(dictation: Dictation): Promise<void> {
-    this.attempt = new Attempt(dictation, this.options, this.device, () => this.publish());
+    const { withBackgroundTime = (job) => job() } = this.options;
+    const attempt = new Attempt(dictation, this.options, this.device, () => this.publish());
+    this.attempt = attempt;
     try {
-      this.applyOutcome(await this.attempt.run(), dictation.id);
+      const failure = await withBackgroundTime(() => attempt.run());
+      if (failure) this.applyFailure(failure);
+      else this.schedule.obstacle = null;
     } catch (error) {
       this.schedule.pause(dictation.id);
       this.options.onError(error);
@@ -142,20 +152,20 @@ export class Outbox {
     }
   }
 
-  private applyOutcome(outcome: Outcome, id: string): void {
-    if (outcome === "unreachable" || outcome === "secretsLocked")
-      return this.schedule.pauseAll(outcome);
+  private applyFailure({ error, dictation, brokeInBackground }: Failure): void {
+    const { queue } = CONSEQUENCES[error.kind];
+    if (queue === "waits" || error.busyUntil) return this.schedule.pauseAll(error, dictation);
     this.schedule.obstacle = null;
-    if (outcome === "brokeInBackground" && !this.device.foreground) this.schedule.pause(id);
-    if (outcome === "refused" && this.isRunning) {
+    if (brokeInBackground && !this.device.foreground) this.schedule.pause(dictation.id);
+    if (queue === "needsSignIn" && this.isRunning) {
       this.isRunning = false;
-      this.options.onRefused();
+      this.options.onRefused(error.message);
     }
   }
 
   private publish(): void {
     const byId: Record<string, SendProgress> = {};
-    for (const dictation of this.isRunning ? queueOf(this.options.store.all()) : []) {
+    for (const dictation of this.isRunning ? this.options.store.all().filter(isInQueue) : []) {
       const progress = this.progressOf(dictation);
       if (progress) byId[dictation.id] = progress;
     }
@@ -166,10 +176,13 @@ export class Outbox {
     const isCurrent = this.attempt?.dictation.id === dictation.id;
     const progress = this.attempt?.progress;
     if (isCurrent && progress) return progress;
-    const reason = uploadBlocker(this.device) ?? (progress ? null : this.schedule.obstacle?.reason);
-    if (reason) return { kind: "waiting", reason };
-    if (isCurrent) return { kind: dictation.audio ? "uploading" : "preparing", fraction: 0 };
+    const blocker = uploadBlocker(this.device);
+    if (blocker) return { kind: "waiting", reason: blocker };
+    const obstacle = progress ? null : this.schedule.obstacle?.error;
     const at = this.schedule.notBefore(dictation);
+    if (obstacle?.kind === "unreachable") return { kind: "waiting", reason: "unreachable" };
+    if (obstacle) return { kind: "waiting", reason: "heldUp", message: obstacle.message, at };
+    if (isCurrent) return { kind: "connecting" };
     return at === null ? null : { kind: "retrying", at };
   }
 }

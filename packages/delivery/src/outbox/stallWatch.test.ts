@@ -45,6 +45,29 @@ test("stalls end after 30 s and are retried after 5 s, 30 s and 2 min, across a 
   expect(attemptSeconds).toHaveLength(8);
 });
 
+test.each([
+  [35, 2],
+  [200, 4],
+])(
+  "an office that answers %i s after the last byte gets through in attempt %i",
+  async (seconds, attempts) => {
+    const phone = await signedInPhone();
+    phone.sendFile.mockImplementation(async (request) => {
+      const receipt = await phone.accept(request);
+      await Promise.race([delay(seconds * 1000), silence(request)]);
+      return receipt;
+    });
+    const id = await phone.send();
+    await pass(30_000);
+    expect(phone.record(id).errorMessage).toBe(
+      "The office did not confirm the upload within 30 seconds.",
+    );
+    await pass(600_000);
+    expect(phone.record(id)).toMatchObject({ state: "sent", errorMessage: null });
+    expect(phone.sendFile).toHaveBeenCalledTimes(attempts);
+  },
+);
+
 test("reports of the same byte count are no progress", async () => {
   const phone = await signedInPhone();
   phone.sendFile.mockImplementation((request) => {

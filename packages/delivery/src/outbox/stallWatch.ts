@@ -6,20 +6,18 @@ export class StallWatch {
   /** Whether the app has been in the background since the watch started. */
   sawBackground = false;
   private isWatching = false;
-  private foreground: boolean;
+  private limitMs = TIMEOUT_MS;
   private cancelTimer: CancelTimer | undefined;
-  private readonly clock: Clock;
-  private readonly onStall: () => void;
 
-  constructor(clock: Clock, foreground: boolean, onStall: () => void) {
-    this.clock = clock;
-    this.foreground = foreground;
-    this.onStall = onStall;
-  }
+  constructor(
+    private readonly clock: Clock,
+    private foreground: boolean,
+    private readonly onStall: (afterMs: number) => void,
+  ) {}
 
   start(): void {
     this.isWatching = true;
-    this.countAnew();
+    this.countAnew(TIMEOUT_MS);
   }
 
   stop(): void {
@@ -30,13 +28,14 @@ export class StallWatch {
   setForeground(foreground: boolean): void {
     if (foreground === this.foreground) return;
     this.foreground = foreground;
-    this.countAnew();
+    this.countAnew(this.limitMs);
   }
 
-  countAnew(): void {
+  countAnew(limitMs: number): void {
     if (!this.isWatching) return;
+    this.limitMs = limitMs;
     this.cancelTimer?.();
-    if (this.foreground) this.cancelTimer = this.clock.after(TIMEOUT_MS, this.onStall);
+    if (this.foreground) this.cancelTimer = this.clock.after(limitMs, () => this.onStall(limitMs));
     else this.sawBackground = true;
   }
 }

@@ -6,14 +6,10 @@ import { logOf, newLog, withLog } from "../deliveryLog";
 import type { Dictation, DictationState } from "../dictation";
 import type { OfficeError } from "../office/officeError";
 import { checkSend, hasOwnTitle } from "./checkSend";
+import { CONSEQUENCES } from "./consequences";
+import { canReturnToDrafts } from "./waysOut";
 
-export const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-
-/** Editing a dictation that the office may hold would leave two versions under one id. */
-export function canReturnToDrafts(dictation: Dictation): boolean {
-  const isAtRest = dictation.state === "queued" || dictation.state === "failed";
-  return isAtRest && !logOf(dictation).mayBeAtOffice;
-}
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 
 export function frozen(
   draft: Dictation,
@@ -28,6 +24,7 @@ export function frozen(
     ...entering("queued", draft, now),
     title,
     titleTyped: hasOwnTitle(draft),
+    recipientName: recipients.find(({ id }) => id === draft.recipientId)?.name,
     frozenEdits,
     audio: null,
     delivery: newLog(timestamp(now)),
@@ -39,9 +36,17 @@ export function returnedToDrafts(dictation: Dictation, now: number): Dictation {
   if (!canReturnToDrafts(dictation)) {
     throw new Error("The office may already have this dictation, so it cannot go back to Drafts.");
   }
+  return asDraft(dictation, now);
+}
+
+/** Keeps what the author made, and nothing that came of sending it. */
+export function asDraft(dictation: Dictation, now: number): Dictation {
   return {
     ...dictation,
     state: "draft",
+    serverId: null,
+    hasText: false,
+    recipientName: undefined,
     frozenEdits: undefined,
     audio: null,
     delivery: null,
@@ -52,11 +57,15 @@ export function returnedToDrafts(dictation: Dictation, now: number): Dictation {
 }
 
 export function attempted(dictation: Dictation): Dictation {
-  return withLog({ ...dictation, state: "uploading" }, { mayBeAtOffice: true, retryAt: null });
+  return withLog(
+    { ...dictation, state: "uploading", errorMessage: null },
+    { mayBeAtOffice: true, retryAt: null },
+  );
 }
 
 export function acknowledged(dictation: Dictation, serverId: string, now: number): Dictation {
-  return withLog({ ...entering("sent", dictation, now), serverId }, { sentAt: timestamp(now) });
+  const sent = { ...entering("sent", dictation, now), serverId, frozenEdits: undefined };
+  return withLog(sent, { sentAt: timestamp(now) });
 }
 
 /** Back in the queue without using up a retry. */
@@ -66,7 +75,7 @@ export function interrupted(dictation: Dictation): Dictation {
 
 export function retried(dictation: Dictation, now: number): Dictation {
   if (dictation.state === "failed")
-    return withLog(entering("queued", dictation, now), { failures: 0 });
+    return withLog({ ...entering("queued", dictation, now), serverId: null }, { failures: 0 });
   return dictation.delivery?.retryAt ? withLog(dictation, { retryAt: null }) : dictation;
 }
 
@@ -78,23 +87,17 @@ export function afterFailure(
   now: number,
 ): Dictation {
   if (current.state === "draft") return current;
-  // A failure before the first byte, or after a 4xx, left nothing at the office. Earlier attempts may have.
-  const notStored = withLog(current, { mayBeAtOffice: logOf(before).mayBeAtOffice });
-  switch (kind) {
-    case "unreachable":
-    case "secretsLocked":
-    case "refused":
-      return current.state === "uploading" ? interrupted(notStored) : current;
-    case "broken":
-    case "unconfirmed":
-      return withRetryUsed(current, message, now);
-    case "conflict":
-      return failed(current, message, now);
-    case "rejected":
-    case "local":
-      return failed(notStored, message, now);
-    case "damagedAudio":
-      return failed({ ...notStored, audio: null }, message, now);
+  const consequence = CONSEQUENCES[kind];
+  const mayBeAtOffice = consequence.mayHaveArrived || logOf(before).mayBeAtOffice;
+  const audio = kind === "damagedAudio" ? null : current.audio;
+  const next = withLog({ ...current, audio }, { mayBeAtOffice });
+  switch (consequence.dictation) {
+    case "waits":
+      return current.state === "uploading" ? interrupted(next) : current;
+    case "retries":
+      return withRetryUsed(next, message, now);
+    case "fails":
+      return failed(next, message, now);
   }
 }
 
@@ -104,7 +107,10 @@ function withRetryUsed(dictation: Dictation, message: string, now: number): Dict
   const delay = RETRY_DELAYS_MS[failures];
   const counted = withLog(dictation, { failures: failures + 1 });
   if (delay === undefined) return failed(counted, message, now);
-  return withLog(interrupted(counted), { retryAt: timestamp(now + delay) });
+  return withLog(
+    { ...interrupted(counted), errorMessage: message },
+    { retryAt: timestamp(now + delay) },
+  );
 }
 
 function failed(dictation: Dictation, errorMessage: string, now: number): Dictation {

@@ -1,13 +1,13 @@
 import { MemoryDisk } from "@dictation/storage/testing/memoryDisk";
 import { beforeEach, expect, type Mock, test, vi } from "vitest";
-import { type OfficeApi, StatusSync, systemClock, uploadOf } from "..";
+import { type OfficeApi, StatusSync, systemClock, uploadOf, wasDropped } from "..";
 import { MemoryOffice } from "../../testing/memoryOffice";
 import { MemoryStore } from "../../testing/memoryStore";
 import { ONLINE, RECIPIENTS, sampleDraft, writeAudio } from "../../testing/samples";
 import { fakeTime, pass } from "../../testing/scriptedPhone";
 import { silence } from "../../testing/scriptedWire";
 import type { Dictation } from "../dictation";
-import { noAnswer, signInRefused } from "../office/officeError";
+import { noAnswer, OfficeError, signInRefused } from "../office/officeError";
 import { acknowledged, frozen } from "../outbox/transitions";
 
 const DAY = 86_400_000;
@@ -150,12 +150,62 @@ test("an unreachable office changes nothing: polls stay quiet and a refresh says
   expect(onError).not.toHaveBeenCalled();
 });
 
-test("dictations that the office does not know hide no other's status", async () => {
+test("one that the office dropped says so, fails no refresh, and comes right if the office finds it", async () => {
+  const [{ id, serverId }, archived] = [await sent(), await sent()];
+  office.setState(archived.serverId, "done");
+  await sync.refresh();
+  const held = office.held.get(serverId)!;
+  office.held.clear();
+  await sync.refresh();
+  await sync.refresh();
+  expect(store.all().map(wasDropped)).toEqual([true, false]);
+  expect(store.get(id)?.errorMessage).toMatch(/no longer has/);
+  office.held.set(serverId, held);
+  await sync.refresh();
+  expect(store.get(id)).toMatchObject({ state: "sent", errorMessage: null });
+});
+
+test("dictations that the office has trouble with hide no other's status", async () => {
   const known = await sent(DAY);
-  for (let index = 0; index < 9; index++) office.held.delete((await sent()).serverId);
+  for (let index = 0; index < 9; index++) {
+    await sent();
+    getStatus.mockRejectedValueOnce(new OfficeError("rejected", "A fault."));
+  }
   office.setState(known.serverId, "done");
-  await expect(sync.refresh()).rejects.toThrow(/no such dictation/);
+  await expect(sync.refresh()).rejects.toThrow("A fault.");
   expect(store.get(known.id)?.state).toBe("done");
+});
+
+test("text that comes weeks after done arrives at a pull, and follows while the dictation is open", async () => {
+  const { id, serverId } = await sent();
+  office.setState(serverId, "done");
+  sync.start();
+  await pass();
+  await leaveFor(20 * DAY);
+  office.setState(serverId, "done", "First");
+  await sync.refresh([id]);
+  expect(store.texts.get(id)).toBe("First");
+  office.setState(serverId, "done", "Second");
+  const close = sync.watch(id);
+  await pass();
+  expect(store.texts.get(id)).toBe("Second");
+  office.setState(serverId, "done", "Third");
+  await pass(5000);
+  close();
+  office.setState(serverId, "done", "Fourth");
+  await pass(600_000);
+  expect(store.texts.get(id)).toBe("Third");
+});
+
+test("20 that have been open for an hour cost at most 300 requests an hour, and delay no fresh one", async () => {
+  for (let index = 0; index < 20; index++) await sent(3_600_000);
+  sync.start();
+  for (let minute = 0; minute < 60; minute++) await pass(59_000).then(() => leaveFor(1000));
+  expect(getStatus.mock.calls.length).toBeGreaterThanOrEqual(200);
+  expect(getStatus.mock.calls.length).toBeLessThanOrEqual(300);
+  const fresh = await sent();
+  await pass(60_000);
+  expect(getStatus.mock.calls.filter(([serverId]) => serverId === fresh.serverId)).toHaveLength(12);
 });
 
 test("a refusal is reported once and ends the polling", async () => {

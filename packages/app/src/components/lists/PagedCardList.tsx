@@ -10,9 +10,10 @@ import { Empty } from "../../ui/Layout";
 /** A list that loads its older rows as the author scrolls. */
 export function PagedCardList({
   list,
+  leadingIds = [],
   empty,
   ...cards
-}: Omit<CardListProps, "ids"> & { list: PagedList }): ReactNode {
+}: Omit<CardListProps, "ids"> & { list: PagedList; leadingIds?: string[] }): ReactNode {
   const { loader } = useAccount().dictations;
   const older = useOlderRows(list);
   const [busy, run] = useTask();
@@ -30,7 +31,7 @@ export function PagedCardList({
   return (
     <CardList
       {...cards}
-      ids={useListIds(list)}
+      ids={leadingIds.concat(useListIds(list))}
       empty={older === "none" ? empty : null}
       footer={footers[older]}
       onEndReached={older === "some" ? loadOlder : undefined}

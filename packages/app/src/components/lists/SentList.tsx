@@ -4,39 +4,46 @@ import { Stack, router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useAccount } from "../../hooks/useAccount";
 import { useRecipientName } from "../../hooks/useDelivery";
-import { useAreAllLoaded, useDictation, useListIds } from "../../hooks/useDictations";
+import { useDictation } from "../../hooks/useDictations";
 import { useTask } from "../../hooks/useTask";
-import { CardList } from "../../ui/CardList";
 import { Tap } from "../../ui/Tap";
 import { DeliveryStatus } from "../sent/DeliveryStatus";
 import { refreshButton } from "../shell/Header";
 import { DictationCard } from "./DictationCard";
+import { DraftRow } from "./DraftRow";
+import { PagedCardList } from "./PagedCardList";
+import { UnreadableRow } from "./UnreadableRow";
+
+/** More than a screen shows when the list is pulled down. */
+const TOP_ROWS = 10;
 
 /** The list of Sent and of Memos. */
 export function SentList({
   list,
+  leadingIds,
   empty,
 }: {
   list: "sent" | "memos";
+  /** Drafts to show above what was sent. */
+  leadingIds?: string[];
   empty: ReactElement;
 }): ReactNode {
-  const { outbox, status } = useAccount();
-  const ids = useListIds(list);
-  const complete = useAreAllLoaded();
-  const [refreshing, run] = useTask();
+  const { dictations, outbox, status } = useAccount();
+  const [refreshing, run] = useTask("office");
 
   function refresh(): void {
     outbox.syncNow();
-    run(() => status.refresh());
+    run(() => status.refresh(dictations.loaded.watchIds(list).slice(0, TOP_ROWS)));
   }
 
   return (
     <>
       <Stack.Screen options={{ headerRight: refreshButton(refreshing, refresh) }} />
-      <CardList
-        ids={ids}
+      <PagedCardList
+        list={list}
+        leadingIds={leadingIds}
         Row={SentRow}
-        empty={complete ? empty : null}
+        empty={empty}
         refreshing={refreshing}
         onRefresh={refresh}
       />
@@ -46,7 +53,8 @@ export function SentList({
 
 function SentRow({ id }: { id: string }): ReactNode {
   const dictation = useDictation(id);
-  return dictation ? <SentCard dictation={dictation} /> : null;
+  if (!dictation) return <UnreadableRow id={id} />;
+  return dictation.state === "draft" ? <DraftRow id={id} /> : <SentCard dictation={dictation} />;
 }
 
 function SentCard({ dictation }: { dictation: Dictation }): ReactNode {

@@ -6,7 +6,7 @@ import { Chip } from "../../ui/Chip";
 import { Line } from "../../ui/Layout";
 import { Meter } from "../../ui/Meter";
 import { Txt } from "../../ui/Txt";
-import { Age } from "../lists/DictationCard";
+import { TimeOfDay } from "../lists/DictationCard";
 
 export function DeliveryStatus({ dictation }: { dictation: Dictation }): ReactNode {
   const { label, tone, detail, progress } = statusOf(dictation, useSendProgress(dictation.id));
@@ -15,7 +15,7 @@ export function DeliveryStatus({ dictation }: { dictation: Dictation }): ReactNo
       <Line wrap>
         <Chip label={label} tone={tone} />
         {dictation.hasText && <Chip label="Text ready" tone="accent" />}
-        <Age since={dictation.delivery?.queuedAt ?? dictation.updatedAt} />
+        <TimeOfDay at={dictation.delivery?.queuedAt ?? dictation.updatedAt} />
       </Line>
       {progress !== undefined && <Meter label={label} fraction={progress} tone="accent" />}
       {detail ? (

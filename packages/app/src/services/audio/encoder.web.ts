@@ -1,4 +1,4 @@
-import { usableCodecs } from "@dictation/protocol";
+import { codecSchema } from "@dictation/protocol";
 import {
   BlobSource,
   BufferTarget,
@@ -17,11 +17,14 @@ export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codec
   const input = new Input({ source: new BlobSource(await opfs.file(wavPath)), formats: [WAVE] });
   try {
     const sampleRate = await (await input.getPrimaryAudioTrack())?.getSampleRate();
-    const codec = await getFirstEncodableAudioCodec(usableCodecs(codecs), {
-      numberOfChannels: 1,
-      sampleRate,
-      bitrate,
-    });
+    const codec = await getFirstEncodableAudioCodec(
+      codecSchema.options.filter((it) => codecs.includes(it)),
+      {
+        numberOfChannels: 1,
+        sampleRate,
+        bitrate,
+      },
+    );
     if (!codec) throw new Error("This browser cannot encode AAC, which your office needs.");
 
     const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });

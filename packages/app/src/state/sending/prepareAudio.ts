@@ -2,7 +2,7 @@
 
 import { byteOffsetOf, frozenAudio, inspectM4a, renderWav } from "@dictation/audio";
 import type { PrepareAudio } from "@dictation/delivery";
-import { usableCodecs, messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
+import { messageOf, AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
 import { SCRATCH_FOLDER } from "@dictation/storage";
 import { encodeAac } from "../../services/audio/encoder";
 import { disk } from "../../services/storage/files";
@@ -36,8 +36,7 @@ export function audioPreparer(dictations: Dictations, recordings: Recordings): P
         const { codec, durationMs } = await inspectM4a(disk, path);
         const isWhole = Math.abs(durationMs - seconds * 1000) <= LIMITS.encoderPaddingMs;
         if (!isWhole) throw new Error("The encoder's file is not as long as the recording.");
-        if (!usableCodecs(codecs).includes(codec))
-          throw new Error("The encoder did not write AAC.");
+        if (!codecs.includes(codec)) throw new Error("The encoder did not write AAC.");
         return { path, codec, sizeBytes: await disk.size(path), sha256: await disk.sha256(path) };
       } catch (cause) {
         await Promise.all([disk.remove(path), disk.remove(wavPath)]);
