@@ -49,6 +49,7 @@ test("a label is scanned in mid-take, and each further patient costs three taps 
   await author.tap("Details");
   await author.field("Patient").fill("Lindqvist");
   await author.tap("Back");
+  await author.button("Record").waitFor();
   await page.goBack();
   await expect(author.button(/^Letter Patient: Lindqvist.* \d\d:\d\d$/)).toBeVisible();
   await author.tab("Sent");

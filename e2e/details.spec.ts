@@ -139,7 +139,9 @@ test.describe(() => {
     await author.confirm("OK");
     await author.tap("Type it instead");
     await author.field("Barcode").fill(" 004711 ");
-    await author.tap("Back", "Back");
+    await author.tap("Back");
+    await author.button("Record").waitFor();
+    await author.tap("Back");
     await expect(author.button(/^Letter/).getByText("004711")).toHaveJSProperty(
       "textContent",
       "004711",

@@ -32,16 +32,19 @@ test("a problem covers no control, and goes with its cause or its account", asyn
 
   await context.setOffline(true);
   await author.tap("Refresh");
+  const message = author.text(await banner.locator("[dir=auto]:not([aria-hidden])").innerText());
+  await author.tab("Drafts");
+  await expect.poll(covered).toEqual([]);
   await author.beginDictation();
-  expect(await covered()).toEqual([]);
+  await expect(message).toBeVisible();
   const places = () =>
     Promise.all(
       ["Back", "Details", "Jump to end", "Record"].map((it) => author.button(it).boundingBox()),
     );
-  const underBanner = await places();
+  const withMessage = await places();
   await context.setOffline(false);
-  await expect(banner).toBeHidden();
-  expect(await places()).toEqual(underBanner);
+  await expect(message).toBeHidden();
+  expect(await places()).toEqual(withMessage);
 
   await author.tap("Back");
   await context.route("**/pair", (route) => route.abort(), { times: 1 });

@@ -47,6 +47,7 @@ export async function tour(author, look) {
   await author.button("Delete").waitFor();
   await look("photo");
   await author.tap("Back");
+  await author.button("Photo 2").waitFor();
 
   await author.tap("Back");
   await author.goTo(2);

@@ -6,7 +6,8 @@ import type { ReactNode } from "react";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
-const RECORDER = "draft/[id]/index";
+/** Each tab has a stack of its own, and the Recorder has no height to spare for a banner. */
+const SHOW_PROBLEMS_THEMSELVES = ["(tabs)", "draft/[id]/index"];
 
 export default function AccountLayout(): ReactNode {
   return (
@@ -14,8 +15,9 @@ export default function AccountLayout(): ReactNode {
       <Stack
         screenOptions={useHeaderOptions("pushed")}
         screenLayout={(screen) =>
-          // The Recorder has its own place for the banner, where it moves no key.
-          screen.route.name === RECORDER ? screen.children : withProblemBanner(screen)
+          SHOW_PROBLEMS_THEMSELVES.includes(screen.route.name)
+            ? screen.children
+            : withProblemBanner(screen)
         }
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Back" }} />
@@ -24,7 +26,10 @@ export default function AccountLayout(): ReactNode {
           options={{ title: "Templates", presentation: "modal", headerLeft: closeButton }}
         />
         {/* A swipe across the waveform scrubs; only one from the edge goes back. */}
-        <Stack.Screen name={RECORDER} options={{ title: "", fullScreenGestureEnabled: false }} />
+        <Stack.Screen
+          name="draft/[id]/index"
+          options={{ title: "", fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="draft/[id]/details" options={{ title: "Details" }} />
         <Stack.Screen name="draft/[id]/scan" options={{ title: "Scan barcode" }} />
         <Stack.Screen name="draft/[id]/send" options={{ title: "Send" }} />

@@ -73,18 +73,28 @@ test("the tabs' icons, which are drawn in white, take the theme's colour", async
   );
 });
 
-test("a chosen recipient stays shown while it is saved, and is taken back if the save fails", async () => {
+test("a failed save takes a choice back and keeps typing, and its notice goes with the next save", async () => {
   await beginLetter(office);
   await tap("Details");
   await choose("Recipient", "Tom Adeyemi");
   expect([chosenIn("Recipient"), takeComplaints()]).toEqual(["Tom Adeyemi", []]);
 
+  const { freeBytes } = storage;
   storage.freeBytes = 0;
   await choose("Recipient", "Typing pool");
   await see(/^Your change could not be saved/);
   // The command that turns a picker back finds no native view here.
   const turnedBack = expect.stringMatching(/^dispatchCommand/);
   expect([chosenIn("Recipient"), takeComplaints()]).toEqual(["Tom Adeyemi", [turnedBack]]);
+
+  await type("Title", "Appeal");
+  await pass(100);
+  storage.freeBytes = freeBytes;
+  await type("Client", "Okonkwo");
+  await until(() => expect(screen.queryByText(/could not be saved/)).toBeNull());
+  await quit();
+  await launch();
+  await button(/^Appeal.*Client: Okonkwo.* \d\d:\d\d/);
 });
 
 test("photos arrive upright, small and without EXIF, also after the app's folder has moved", async () => {

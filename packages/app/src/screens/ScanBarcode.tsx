@@ -50,7 +50,7 @@ export default function ScanBarcode(): ReactNode {
       <Txt aria-live="polite" centered kind="detail" color="muted">
         {offers.length > 0
           ? "Check the code against its label."
-          : "Hold the barcode before the camera."}
+          : "Hold the barcode in front of the camera."}
       </Txt>
       {offers.map((code) => (
         <Tap key={code} onPress={() => choose(code)}>

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../../ui/Button";
 import { Line } from "../../ui/Layout";
 import { Page } from "../../ui/Page";
+import { isTall } from "../../ui/theme";
 import { Denied } from "./Denied";
 
 interface ScannerProps extends PropsWithChildren {
@@ -15,6 +16,8 @@ interface ScannerProps extends PropsWithChildren {
   onClose(): void;
   /** Leads to where the code can be typed, if closing does not. */
   onType?(): void;
+  /** The camera's height, as a multiple of the panel's. */
+  cameraShare?: number;
 }
 
 /** The camera over a panel that fills downwards, so that nothing in it moves as codes come in. */
@@ -24,6 +27,7 @@ export function ScannerView({
   onRestart,
   onClose,
   onType = onClose,
+  cameraShare,
   children,
 }: ScannerProps): ReactNode {
   const [permission] = useCameraPermissions({ request: true });
@@ -37,7 +41,7 @@ export function ScannerView({
   }
   return (
     <>
-      <View style={styles.camera}>
+      <View style={styles.camera(cameraShare)}>
         {permission && (
           <CameraView
             style={{ flex: 1 }}
@@ -67,7 +71,7 @@ export function Scanner(scanner: ScannerProps): ReactNode {
   return (
     <Modal aria-label="Scanner" animationType="slide" onRequestClose={scanner.onClose}>
       <View style={styles.screen}>
-        <ScannerView {...scanner} />
+        <ScannerView cameraShare={2} {...scanner} />
       </View>
     </Modal>
   );
@@ -75,6 +79,9 @@ export function Scanner(scanner: ScannerProps): ReactNode {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   screen: { flex: 1, paddingTop: runtime.insets.top, backgroundColor: theme.colors.page },
-  camera: { flex: 0.6, backgroundColor: theme.colors.well },
+  camera: (share?: number) => ({
+    flex: share ?? (isTall(runtime.screen) ? 1.1 : 0.6),
+    backgroundColor: theme.colors.well,
+  }),
   panel: { gap: theme.space.sm },
 }));
