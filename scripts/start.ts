@@ -3,4 +3,4 @@
 import { runCli } from "@dictation/office";
 import { ensureWebBuild } from "./webBuild";
 
-await runCli(process.argv.slice(2), ensureWebBuild);
+await runCli(process.argv.slice(2), async () => ({ webRoot: await ensureWebBuild() }));

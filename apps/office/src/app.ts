@@ -8,7 +8,7 @@ import { DESK_PATH } from "./desk/parts";
 import { deskRoutes } from "./desk/routes";
 import type { NodeEnv, Office } from "./office";
 import { signInRoutes } from "./signIn/routes";
-import { isPageNavigation, webAppRoutes } from "./webApp";
+import { devServerRoutes, isPageNavigation, webAppRoutes } from "./webApp";
 
 const NOT_FOUND: ErrorReply = { error: "not_found", message: "There is nothing at this address." };
 
@@ -26,6 +26,7 @@ export function createApp(office: Office): Hono<NodeEnv> {
   app.route("/", apiRoutes(office));
   app.route(DESK_PATH, deskRoutes(office));
   if (office.webRoot) app.route("/", webAppRoutes(office.webRoot));
+  if (office.devServer) app.route("/", devServerRoutes(office.devServer));
 
   app.notFound((c) => c.json(NOT_FOUND, 404));
   return app.onError((error, c) => errorReply(error, c.env));

@@ -3,4 +3,4 @@
 import { join } from "node:path";
 import { runCli } from "./cli";
 
-await runCli(process.argv.slice(2), async () => join(import.meta.dirname, "web"));
+await runCli(process.argv.slice(2), async () => ({ webRoot: join(import.meta.dirname, "web") }));

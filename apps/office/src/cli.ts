@@ -1,9 +1,10 @@
-/** The command behind `npm start` and the packaged server. */
+/** The command behind `npm start`, `npm run dev` and the packaged server. */
 
 import { resolve } from "node:path";
 import { renderUnicodeCompact } from "uqr";
 import { AUTHORS, SECRETARY } from "./accounts";
 import { DESK_PATH } from "./desk/parts";
+import type { WebApp } from "./office";
 import { HELP, parseOptions, type OfficeOptions } from "./options";
 import type { RunningOffice } from "./startOffice";
 import { authorityPath } from "./storage/certificate";
@@ -30,15 +31,15 @@ function greeting({ origin, version, secrets }: RunningOffice, options: OfficeOp
   ].join("\n");
 }
 
-/** `prepareWebRoot` may be slow, so it is called only once the options have passed. */
-export async function runCli(args: string[], prepareWebRoot: () => Promise<string>): Promise<void> {
+/** `prepareWebApp` may be slow, so it is called only once the options have passed. */
+export async function runCli(args: string[], prepareWebApp: () => Promise<WebApp>): Promise<void> {
   try {
     const options = parseOptions(args, process.env);
     if (options === "help") return console.log(HELP);
-    const webRoot = await prepareWebRoot();
+    const webApp = await prepareWebApp();
     // Loaded late: on Node 20, importing oidc-provider prints a warning, even above the help.
     const { startOffice } = await import("./startOffice");
-    const office = await startOffice({ ...options, webRoot });
+    const office = await startOffice({ ...options, ...webApp });
     for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.once(signal, office.stop);
     console.log(greeting(office, options));
   } catch (error) {

@@ -6,7 +6,7 @@ import type { AddressInfo } from "node:net";
 import type { Duplex } from "node:stream";
 import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
-import type { NodeEnv } from "./office";
+import type { DevServer, NodeEnv } from "./office";
 import type { Certificate } from "./storage/certificate";
 
 const IDLE_MS = 120_000;
@@ -23,6 +23,7 @@ export async function listen(
   certificate: Certificate,
   host: string,
   port: number,
+  onUpgrade?: DevServer["upgrade"],
 ): Promise<HttpsServer> {
   let serve!: HttpsServer["serve"];
   const app = new Promise<Hono<NodeEnv>>((resolve) => (serve = resolve));
@@ -47,6 +48,8 @@ export async function listen(
     );
     underWay.add(answered);
   });
+
+  if (onUpgrade) server.on("upgrade", onUpgrade);
 
   await once(server.listen(port, host), "listening").catch((cause: NodeJS.ErrnoException) => {
     const message =

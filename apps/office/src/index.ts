@@ -1,1 +1,2 @@
 export { runCli } from "./cli";
+export type { DevServer } from "./office";

@@ -6,10 +6,11 @@ import { parseArgs } from "node:util";
 import { serverAddressSchema } from "@dictation/protocol";
 import which from "which";
 import { z } from "zod";
+import type { WebApp } from "./office";
 import { splitCommand } from "./recognition/recognizer";
 import type { Certificate } from "./storage/certificate";
 
-export interface OfficeOptions {
+export interface OfficeOptions extends WebApp {
   /** 0 takes a free port. */
   port: number;
   host: string;
@@ -19,7 +20,6 @@ export interface OfficeOptions {
   certificate?: Certificate;
   password?: string;
   recognizer?: string;
-  webRoot?: string;
   accessTokenSeconds?: number;
 }
 

@@ -32,6 +32,7 @@ function originOf({ origin, host }: OfficeOptions, port: number): URL {
 }
 
 export async function startOffice(options: OfficeOptions): Promise<RunningOffice> {
+  const { version, webRoot, devServer, recognizer, accessTokenSeconds } = options;
   const dataDir = resolve(options.dataDir);
   await makeFolder(dataDir).catch((cause: NodeJS.ErrnoException) => {
     throw new Error(`Cannot use ${dataDir} as the data folder (${cause.code}).`, { cause });
@@ -43,14 +44,13 @@ export async function startOffice(options: OfficeOptions): Promise<RunningOffice
   }
 
   // The port comes before the stores, so that a second start leaves a running office's uploads alone.
-  const server = await listen(certificate, options.host, options.port);
+  const server = await listen(certificate, options.host, options.port, devServer?.upgrade);
   try {
     const { origin } = originOf(options, server.port);
     const saved = await loadSecrets(dataDir);
     const secrets = { ...saved, password: options.password ?? saved.password };
     const tokens = await openTokenStore(dataDir);
     const store = await DictationStore.open(dataDir);
-    const { version, webRoot, recognizer, accessTokenSeconds } = options;
     const provider = createProvider(origin, secrets, tokens, accessTokenSeconds);
     const recognition = recognizer ? await RecognitionQueue.start(recognizer, store) : undefined;
     const office: Office = {
@@ -62,6 +62,7 @@ export async function startOffice(options: OfficeOptions): Promise<RunningOffice
       store,
       recognition,
       webRoot,
+      devServer,
     };
     server.serve(createApp(office));
     return {

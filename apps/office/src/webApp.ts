@@ -1,7 +1,9 @@
 /** Serves the browser build of the app. */
 
 import { serveStatic } from "@hono/node-server/serve-static";
+import { RESPONSE_ALREADY_SENT } from "@hono/node-server/utils/response";
 import { Hono, type Context } from "hono";
+import type { DevServer, NodeEnv } from "./office";
 import { webAppHeaders } from "./pages/guards";
 
 /** Expo puts a hash of the content in the name of each bundle and asset. */
@@ -24,4 +26,11 @@ export function webAppRoutes(root: string): Hono {
     // The app has its own router. A missing script or an unknown API call must not get its page.
     (c, next) => (isPageNavigation(c) ? serveIndex(c, next) : next()),
   );
+}
+
+export function devServerRoutes(devServer: DevServer): Hono<NodeEnv> {
+  return new Hono<NodeEnv>().all("*", ({ env }) => {
+    devServer.answer(env.incoming, env.outgoing);
+    return RESPONSE_ALREADY_SENT;
+  });
 }
