@@ -1,9 +1,13 @@
 import { LegendList } from "@legendapp/list/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 const USUAL_CARD_HEIGHT = 120;
+/** In the browser the list would hand these on to a `div`. */
+const PHONE_SCROLLING = Platform.select({
+  native: { contentInsetAdjustmentBehavior: "automatic", nestedScrollEnabled: true } as const,
+});
 
 export interface CardListProps {
   ids: string[];
@@ -32,8 +36,7 @@ export function CardList({ ids, Row, empty, footer, ...events }: CardListProps):
       ListEmptyComponent={empty}
       ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
       onEndReachedThreshold={1}
-      contentInsetAdjustmentBehavior="automatic"
-      nestedScrollEnabled
+      {...PHONE_SCROLLING}
       style={{ flex: 1 }}
       {...events}
     />
