@@ -130,9 +130,15 @@ class TakeOperation implements Operation {
     const { sampleRate } = context.recording.place;
     const envelope = take.envelope();
     const isCheckDue = take.length - this.voiceCheckedAt >= VOICE_CHECK_SECONDS * sampleRate;
-    const from = isCheckDue ? phraseSpoken(envelope, take.range)?.from : context.view.phrase?.from;
+    const phrase = isCheckDue ? phraseSpoken(envelope, take.range) : context.view.phrase;
+    // A replacement that stays wordless is dropped, so a tap then means no earlier phrase.
+    const earliest = take.placement.replaces ? take.range.from : 0;
     const { to } = take.range;
-    context.show({ cursor: to, envelope, phrase: from === undefined ? null : { from, to } });
+    context.show({
+      cursor: to,
+      envelope,
+      phrase: phrase && { from: Math.max(earliest, phrase.from), to },
+    });
 
     const isLive =
       take.trailingZeros < take.length || take.length >= CUE_IN_ZEROS_SECONDS * sampleRate;
