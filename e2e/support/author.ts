@@ -48,7 +48,9 @@ export class Author {
 
   /** Like a person, it takes a moment to see a new control where the last tap was. */
   private async press(control: Locator): Promise<void> {
-    const { x, y, width, height } = (await control.filter({ visible: true }).boundingBox())!;
+    const { x, y, width, height }: DOMRect = await control.evaluate((it) =>
+      it.getBoundingClientRect().toJSON(),
+    );
     const point = { x: x + width / 2, y: y + height / 2 };
     const last = this.lastPress;
     if (Math.hypot(point.x - last.x, point.y - last.y) < 40)

@@ -1,14 +1,5 @@
 import { expect, test } from "@jest/globals";
-import {
-  audioSystem,
-  isIos,
-  loudspeaker,
-  mic,
-  micStart,
-  ownModule,
-  storage,
-  system,
-} from "../fakes";
+import { audioSystem, loudspeaker, mic, micStart, ownModule, storage, system } from "../fakes";
 import { launch, pass, quit } from "./support/app";
 import {
   beginLetter,
@@ -106,14 +97,14 @@ test("phrases said again, shorter and longer, and one cut, leave all of their ne
 });
 
 test.each([
-  ["a call", audioSystem.startCall, audioSystem.endCall, /^Paused because the microphone/],
+  ["a call", audioSystem.startCall, audioSystem.endCall, /^Paused because a call/],
   ["another app", system.leaveApp, system.returnToApp, /^Paused because you left the app/],
 ])("%s ends the take and says so, and only the author goes on", async (_, begin, end, notice) => {
   await beginLetter(office);
   const before = await dictate(2, async () => {
     expect(system.staysAwake()).toBe(true);
     begin();
-    await pass(isIos ? 3000 : 31_000);
+    await pass(200);
   });
   end();
   await pass(2000);
@@ -145,8 +136,7 @@ test("a headset that goes off during a take loses nothing that was said", async 
   const said = await dictate(2, async () => {
     audioSystem.switchHeadsetOff();
     await pass(2000);
-    // Android goes on with its own microphone, and tells the app nothing.
-    await (isIos ? see(/^Paused because the microphone was interrupted/) : tap("Pause"));
+    await see(/^Paused because the microphone was disconnected/);
   });
   expectPieces(await listen(5), said);
 });

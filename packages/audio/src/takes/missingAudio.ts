@@ -6,6 +6,7 @@ import { soundEndOf, takeLength, type RecordingPlace } from "./takeFiles";
 export class MissingAudio {
   /** By take, how many of its first samples are intact. */
   private readonly intact = new Map<number, number>();
+  private isAnyMissing = false;
 
   /** Any take can be short. Only `recentTakes` are read, to see whether their ends were zeroed. */
   constructor(
@@ -15,14 +16,16 @@ export class MissingAudio {
 
   /** Looks at the file of each take once. */
   async find(list: EditList): Promise<Range[]> {
-    for (const { take } of list) {
+    for (const { take, start, length } of list) {
       if (!this.intact.has(take)) this.intact.set(take, await this.intactLength(take));
+      this.isAnyMissing ||= start + length > this.intact.get(take)!;
     }
     return this.known(list);
   }
 
   /** As far as `find` has looked. */
   known(list: EditList): Range[] {
+    if (!this.isAnyMissing) return [];
     const ranges: Range[] = [];
     let to = 0;
     for (const { take, start, length } of list) {

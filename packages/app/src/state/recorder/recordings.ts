@@ -117,20 +117,8 @@ export class Recordings {
 
   /** Removes the takes of dictations that the office has, oldest first. False if that is not enough. */
   makeRoom(bytes: number): Promise<boolean> {
-    const { dictations, devices } = this;
-    const hasRoom = async (): Promise<boolean> => (await devices.disk.freeBytes()) >= bytes;
-    return this.lock.acquire("room", async () => {
-      if (await hasRoom()) return true;
-      const acknowledged = dictations
-        .all()
-        .filter(({ state }) => state === "sent" || state === "in_progress")
-        .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-      for (const { id } of acknowledged) {
-        await dictations.removeTakes(id);
-        if (await hasRoom()) return true;
-      }
-      return false;
-    });
+    const hasRoom = async (): Promise<boolean> => (await this.devices.disk.freeBytes()) >= bytes;
+    return this.lock.acquire("room", () => this.dictations.removeTakesUntil(hasRoom));
   }
 
   /** Like `withRecording`, but a recorder that is open is stopped and shared, not waited for. */
