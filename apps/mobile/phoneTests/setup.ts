@@ -8,6 +8,7 @@ import { ExpoCrypto } from "./fakes/crypto";
 import { DictationNative } from "./fakes/dictationNative";
 import { ExpoFetchModule } from "./fakes/fetch";
 import { FileSystem } from "./fakes/fileSystem";
+import { ExpoHaptics } from "./fakes/haptics";
 import { ExpoNetwork } from "./fakes/network";
 import { ExpoImageManipulator } from "./fakes/pictures";
 import { ExpoSecureStore } from "./fakes/secureStore";
@@ -30,6 +31,7 @@ const fakes: Record<string, object> = {
   ExpoCrypto,
   ExpoFetchModule,
   ExpoFontUtils,
+  ExpoHaptics,
   ExpoImageManipulator,
   ExpoKeepAwake,
   ExponentImagePicker,
