@@ -6,6 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import type { StoredDictation } from "@dictation/office/testing/testOffice";
 import { messageOf, minutesAndSeconds } from "@dictation/protocol";
+import { expect } from "@playwright/test";
 import { Author } from "../support/author";
 import { Device } from "../support/device";
 import { DECODE_RATE } from "../support/media";
@@ -43,7 +44,13 @@ async function decode({ page }: Author, { folder }: StoredDictation): Promise<Fl
   );
   const samples = new Float32Array(await decoded.evaluate((all) => all.length));
   for (let at = 0, size = 60 * DECODE_RATE; at < samples.length; at += size)
-    samples.set(await decoded.evaluate((all, part) => all.slice(...part), [at, at + size]), at);
+    samples.set(
+      await decoded.evaluate((all, { from, to }) => all.slice(from, to), {
+        from: at,
+        to: at + size,
+      }),
+      at,
+    );
   return samples;
 }
 
@@ -56,7 +63,7 @@ async function soak(
   const { office, faults } = author.device;
   const lasted = await dictate(author, seconds);
   await author.tap("Send", "Send now");
-  await author.page.waitForURL("**/sent", { timeout: 60_000 + 500 * seconds });
+  await expect.poll(() => office.stored(), { timeout: 60_000 + 500 * seconds }).toHaveLength(1);
   const samples = await decode(author, (await office.stored())[0]!);
 
   const length = samples.length / DECODE_RATE;
