@@ -48,7 +48,8 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.well,
   },
   segment: (ground: Tone | "well") => ({
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     borderRadius: theme.radius.pill,
     borderWidth: theme.space.xs,
     borderColor: theme.colors.well,

@@ -1,4 +1,4 @@
-/** The raised card under the thumb. No key in it ever moves. */
+/** The raised card under the thumb. No key in it ever moves, and each has room for its word in large text. */
 
 import type { Direction } from "@dictation/audio";
 import type { ReactNode } from "react";
@@ -41,11 +41,23 @@ export function KeyCard(): ReactNode {
         {pushToTalk && <RecordKey />}
       </KeyRow>
       <KeyRow>
-        <WindKey direction={-1} label="Rewind 5 seconds" caption="Rewind" icon="rewind-5" />
+        <WindKey
+          direction={-1}
+          label="Rewind 5 seconds"
+          caption="Rewind"
+          grow={1.1}
+          icon="rewind-5"
+        />
         <PlayKey />
         <MainKey />
         <SayAgainKey />
-        <WindKey direction={1} label="Forward 5 seconds" caption="Forward" icon="fast-forward-5" />
+        <WindKey
+          direction={1}
+          label="Forward 5 seconds"
+          caption="Forward"
+          grow={1.25}
+          icon="fast-forward-5"
+        />
       </KeyRow>
     </View>
   );
@@ -79,6 +91,7 @@ function PlayKey(): ReactNode {
   return (
     <CommandKey
       ground="well"
+      grow={0.9}
       label={isOn ? "Stop" : "Play"}
       icon={isOn ? "stop" : "play"}
       command={{ type: isOn ? "stop" : "play" }}
@@ -92,7 +105,6 @@ function WindKey({ direction, ...key }: KeyProps & { direction: Direction }): Re
     <CommandKey
       {...key}
       ground="well"
-      grow={1.15}
       command={{ type: "skip", direction }}
       accessibilityHint="Hold to wind on"
       delayLongPress={HOLD_MS}

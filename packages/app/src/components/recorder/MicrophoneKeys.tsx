@@ -40,7 +40,7 @@ export function MainKey(): ReactNode {
       {replaces && (
         <View aria-hidden style={styles.tagRow}>
           <Txt {...TIGHT_TEXT} kind="caption" color="accent" style={styles.tag}>
-            Replaces
+            replaces
           </Txt>
         </View>
       )}
@@ -103,7 +103,7 @@ export function SayAgainKey(): ReactNode {
       icon="repeat-variant"
       ground="accentTint"
       ink="accent"
-      grow={1.15}
+      grow={1.2}
       disabled={useIsEmpty() || isDenied}
       command={{ type: "sayAgain", waitsForKey: pushToTalk }}
     />
@@ -111,10 +111,10 @@ export function SayAgainKey(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  main: { flex: 1.6, flexDirection: "row" },
+  main: { flex: 1.45, flexDirection: "row" },
   tagRow: {
     position: "absolute",
-    top: -theme.space.sm,
+    bottom: -theme.space.sm,
     left: 0,
     right: 0,
     alignItems: "center",

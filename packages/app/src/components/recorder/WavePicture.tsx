@@ -11,6 +11,8 @@ interface WavePictureProps extends PropsWithChildren {
   view: RecorderView;
   viewport: Viewport;
   height: number;
+  /** How much of the height, at the bottom, the bars leave free. */
+  labelRoom?: number;
   testID?: string;
 }
 
@@ -19,6 +21,7 @@ export function WavePicture({
   view,
   viewport,
   height,
+  labelRoom = 0,
   testID,
   children,
 }: WavePictureProps): ReactNode {
@@ -28,8 +31,9 @@ export function WavePicture({
   const focus = take ? { from: take.placement.at, to: cursor } : selection;
   const ink = take ? colors.error : colors.accent;
 
-  const bars = (of: Envelope, range: Range, y = 0.5, reach = 0.42): string =>
-    barsPath(of, viewport, range, Math.round(y * height), reach * height);
+  const room = height - labelRoom;
+  const bars = (of: Envelope, range: Range, y = 0.5, reach = 0.45): string =>
+    barsPath(of, viewport, range, Math.round(y * room), reach * room);
   const rule = (sample: number | null): string =>
     sample === null ? "" : `M${xOf(viewport, sample).toFixed(1)} 0v${height}`;
   const rest =

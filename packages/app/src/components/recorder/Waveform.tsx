@@ -80,12 +80,18 @@ function MovingWave({ width, height, samplesPerBar }: Omit<WaveformProps, "onZoo
           (direction) => void recorder.send({ type: "skip", direction }),
         )}
       >
-        <WavePicture testID="waveform" view={view} viewport={viewport} height={height}>
+        <WavePicture
+          testID="waveform"
+          view={view}
+          viewport={viewport}
+          height={height}
+          labelRoom={space.lg}
+        >
           {ticksIn(viewport, view.envelope.length, recorder.sampleRate).map((tick) => (
             <SvgText
               key={tick}
               x={xOf(viewport, tick) + space.xs}
-              y={height - space.sm}
+              y={height - space.xs}
               fill={colors.muted}
               fontSize={type.caption.fontSize}
               fontFamily={Platform.OS === "web" ? "-apple-system, Roboto, sans-serif" : undefined}
