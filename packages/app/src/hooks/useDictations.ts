@@ -58,5 +58,3 @@ export function useUndeliveredCount(list: ListName): number {
   const { loaded } = useAccount().dictations;
   return useValue(() => loaded.watchList(list).filter(isUndelivered).length);
 }
-
-export const useAreAllLoaded = useIsRouteLoaded;

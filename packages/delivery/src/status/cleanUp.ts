@@ -12,7 +12,7 @@ export function doneForMs({ state, delivery, updatedAt }: Dictation, now: number
   return state === "done" ? now - Date.parse(delivery?.doneSeenAt ?? updatedAt) : null;
 }
 
-export function hasExpiredAudio(dictation: Dictation, now: number): boolean {
+function hasExpiredAudio(dictation: Dictation, now: number): boolean {
   return dictation.audio !== null && (doneForMs(dictation, now) ?? 0) >= KEEP_MS;
 }
 

@@ -16,12 +16,3 @@ export function isOpen(dictation: Dictation): boolean {
 export function listedAt({ delivery, updatedAt }: Dictation): string {
   return delivery?.queuedAt ?? updatedAt;
 }
-
-/** Undelivered ones first, then the newest. */
-export function idsIn(list: ListName, dictations: readonly Dictation[]): string[] {
-  return dictations
-    .filter((dictation) => listOf(dictation) === list)
-    .map((it) => ({ id: it.id, rank: `${Number(isUndelivered(it))}${listedAt(it)}` }))
-    .sort((a, b) => (a.rank < b.rank ? 1 : -1))
-    .map(({ id }) => id);
-}

@@ -12,6 +12,7 @@ import { observable, observe, type Observable } from "@legendapp/state";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { microphone } from "../../services/audio/microphone";
 import { speaker } from "../../services/audio/speaker";
+import { withBackgroundTime } from "../../services/device/backgroundTime";
 import { playCue } from "../../services/device/haptics";
 import { disk } from "../../services/storage/files";
 import { keyValues } from "../../services/storage/keyValues";
@@ -42,7 +43,7 @@ interface AccountOptions {
   serverUrl: string;
   authorCode: string;
   api: OfficeApi;
-  onRefused(): void;
+  onRefused(reason: string): void;
 }
 
 export async function openAccount({
@@ -84,6 +85,8 @@ export async function openAccount({
     ...shared,
     authorCode,
     prepareAudio: audioPreparer(dictations, recordings),
+    makeRoom: (bytes) => recordings.makeRoom(bytes),
+    withBackgroundTime,
     onProgress: (byId) => sendProgress$.set(byId),
   });
   const stopObserving = observe(() => {
