@@ -28,7 +28,7 @@ async function startMetro(): Promise<string> {
     stdio: ["ignore", "inherit", "inherit"],
   });
   metro.on("exit", (code) => process.exit(code ?? 1)).unref();
-  process.on("exit", () => metro.kill());
+  for (const end of ["exit", "SIGINT", "SIGTERM", "SIGHUP"]) process.on(end, () => metro.kill());
 
   const address = `http://localhost:${port}`;
   while (!(await fetch(`${address}/status`).catch(() => null))) await setTimeout(200);
