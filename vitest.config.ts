@@ -10,6 +10,7 @@ export default defineConfig(({ mode }) => ({
           include: ["{apps,packages}/**/*.test.ts"],
           exclude: [SLOW, "**/node_modules/**", "apps/mobile/phoneTests/**"],
           globalSetup: "scripts/speechData.ts",
+          maxWorkers: "100%",
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -10,6 +10,8 @@ function compilingTransform(preset) {
 module.exports = {
   // The first test of a cold run also waits for React Native to be transformed.
   testTimeout: 300_000,
+  // The default leaves a core idle, which on two cores is half of them.
+  maxWorkers: "100%",
   projects: ["jest-expo/ios", "jest-expo/android"].map((preset) => ({
     preset,
     displayName: preset.replace("jest-expo/", ""),
