@@ -9,7 +9,7 @@ import * as SecureStore from "expo-secure-store";
 import { audioSystem, network, pathOf, readPicture, readWav, storage, uriOf } from "../fakes";
 import { launch, pass, quit, until } from "./support/app";
 import { listen, photosIn, speechIn } from "./support/author";
-import { button, chosenIn, goBack, openTab, see, tap } from "./support/controls";
+import { button, chosenIn, goBack, openTab, see, tap, viewsWith } from "./support/controls";
 import { runOffice } from "./support/office";
 import { expectPieces } from "./support/samples";
 
@@ -47,6 +47,10 @@ function take(recording: string, id: number): Int16Array {
   return readWav(uriOf(join(ACCOUNT, recording, `takes/${id}.wav`))).samples;
 }
 
+function shownPhotos(): string[] {
+  return viewsWith("source").map(({ props }) => readPicture(pathOf(props.source.uri)).subject);
+}
+
 async function expectDrafts(): Promise<void> {
   await tap(/^Killed in mid-take/);
   await see(/0\.6 s was recovered/);
@@ -63,9 +67,7 @@ async function expectDrafts(): Promise<void> {
   expectPieces(await listen(2), first.slice(0, 12_800), inserted, end);
 
   await tap("Details");
-  const photos = await until(() => screen.getAllByLabelText(/^Photo \d/));
-  const subjects = photos.map(({ props }) => readPicture(pathOf(props.source.uri)).subject);
-  expect(subjects).toEqual(["wound", "chart"]);
+  await until(() => expect(shownPhotos()).toEqual(["wound", "chart"]));
   for (const value of ["Two copies", "Müller", "004711"]) screen.getByDisplayValue(value);
   expect(chosenIn("Recipient")).toBe("Tom Adeyemi");
   await goBack();
