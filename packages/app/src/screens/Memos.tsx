@@ -18,7 +18,7 @@ export default function Memos(): ReactNode {
     <>
       <SentList
         list="memos"
-        {...{ leadingIds: listed }}
+        leadingIds={listed}
         empty={
           <Empty
             title="No memos yet."

@@ -60,8 +60,4 @@ export function TimeOfDay({ at }: { at: string }): ReactNode {
   );
 }
 
-export function Age({ since }: { since: string }): ReactNode {
-  return <TimeOfDay at={since} />;
-}
-
 const styles = StyleSheet.create({ time: { marginLeft: "auto" } });
