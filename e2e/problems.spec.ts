@@ -47,10 +47,11 @@ test("a problem covers no control, and goes with its cause or its account", asyn
   expect(await places()).toEqual(withMessage);
 
   await author.tap("Back");
-  await context.route("**/pair", (route) => route.abort(), { times: 1 });
+  await context.setOffline(true);
+  await author.tab("Sent");
+  await author.tap("Refresh");
   await author.tab("Settings");
-  await author.tap("Sync now");
-  await expect(banner).toBeVisible();
+  await expect(message).toBeVisible();
   await author.tap("Sign out");
   await author.confirm("Sign out");
   await author.button("Sign in").waitFor();

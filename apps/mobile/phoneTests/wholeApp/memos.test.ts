@@ -35,6 +35,9 @@ test("a memo stops at two minutes, and its text can be corrected, copied and sha
   await pass(60_000, 1000);
   await tap(/^Call the curt.*Done/, "Share");
   await type("Text", "Call Frau Müller");
+  await office.setState(memo.serverId, "done", "Call the cart");
+  await pass(10_000, 1000);
+  await see("Call the cart");
   await tap("Copy", "Share");
   // The other app may read its file long after the sheet has closed.
   await until(() =>

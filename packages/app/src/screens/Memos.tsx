@@ -7,7 +7,7 @@ import { useLinked } from "../hooks/useAccount";
 import { useUnsentMemos } from "../hooks/useUnsentMemos";
 import { TOO_OLD_FOR_MEMOS } from "../state/dictations/sendReview";
 import { Button } from "../ui/Button";
-import { Card, Empty } from "../ui/Layout";
+import { Card, Divider, Empty } from "../ui/Layout";
 import { Txt } from "../ui/Txt";
 
 export default function Memos(): ReactNode {
@@ -26,6 +26,7 @@ export default function Memos(): ReactNode {
           />
         }
       />
+      <Divider />
       <TabFooter>
         {canRecord ? (
           <MemoRecorder id={inRecorder} />

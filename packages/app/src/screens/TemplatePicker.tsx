@@ -18,7 +18,7 @@ export default function TemplatePicker(): ReactNode {
     account,
     pairing: { templates, profile },
   } = useLinked();
-  const [refreshing, runRefresh] = useTask();
+  const [refreshing, runRefresh] = useTask("office");
   const [, runChoice] = useTask();
 
   const refresh = (): void => runRefresh(() => refreshPairing(account));

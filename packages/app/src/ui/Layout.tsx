@@ -17,6 +17,10 @@ export function Line({ wrap, children }: PropsWithChildren<{ wrap?: boolean }>):
   return <View style={[styles.line, wrap && styles.wrap]}>{children}</View>;
 }
 
+export function Divider(): ReactNode {
+  return <View style={styles.divider} />;
+}
+
 interface LabelledProps extends PropsWithChildren {
   label: string;
   hint?: string;
@@ -71,6 +75,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   line: { flexDirection: "row", alignItems: "center", gap: theme.space.sm },
   wrap: { flexWrap: "wrap" },
+  divider: { height: 1, backgroundColor: theme.colors.line },
   labelled: { gap: theme.space.sm },
   empty: {
     gap: theme.space.sm,

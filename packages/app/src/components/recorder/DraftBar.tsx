@@ -72,5 +72,5 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: theme.space.sm },
-  facts: { flex: 3 },
+  facts: { flex: 2.5 },
 }));

@@ -4,8 +4,8 @@ import { firstWords, optionsFor } from "./labels";
 test.each([
   ["", ""],
   [" Call the\n\ncourt. ", "Call the court."],
-  ["Remind the clerk. ".repeat(9), "Remind the clerk. ".repeat(3) + "Remind…"],
-  ["🙂".repeat(99), "🙂".repeat(60) + "…"],
+  ["Remind the clerk. ".repeat(9), "Remind the clerk. ".repeat(2) + "Remind the…"],
+  ["🙂".repeat(99), "🙂".repeat(48) + "…"],
 ])("a memo is known by its first words, case %#", (text, words) => {
   expect(firstWords(text)).toBe(words);
 });

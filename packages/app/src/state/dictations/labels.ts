@@ -18,7 +18,7 @@ export function titleOf({ title, templateName }: Dictation): string {
 /** Enough of a memo's text to know it by. */
 export function firstWords(text: string): string {
   const line = text.trim().replace(/\s+/g, " ");
-  const [start] = /^.{0,60}(?= |$)|^.{60}/u.exec(line)!;
+  const [start] = /^.{0,48}(?= |$)|^.{48}/u.exec(line)!;
   return start === line ? line : `${start}…`;
 }
 
