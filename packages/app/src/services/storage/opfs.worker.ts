@@ -12,35 +12,37 @@ import {
   fileAt,
   folderAt,
   keepOpen,
+  type OpenFile,
   remove,
   sizeOf,
   snapshotOf,
   withOpenFile,
 } from "./opfsHandles";
 
+const MISSING = "NotFoundError";
 const FULL = new DOMException("Storage is full.", "QuotaExceededError");
 const HASH_STEP_BYTES = 2 ** 20;
 const ROOM_PROBE = "room-probe";
 /** Chromium grants a file its room in powers of two. The largest is above every warning level. */
 const PROBE_SIZES = [64, 32, 16, 8, 4, 2, 1].map((mebibytes) => mebibytes * 2 ** 20);
 
-function ifMissing<Result>(result: Result): (error: Error) => Result {
+function ifError<Result>(name: string, result: Result): (error: Error) => Result {
   return (error) => {
-    if (error.name === "NotFoundError") return result;
+    if (error.name === name) return result;
     throw error;
   };
 }
 
-/** The file is a hole and costs no writing. Its one real byte finds a disk that is itself full. */
-function hasRoomFor(size: number): Promise<boolean> {
-  return withOpenFile(ROOM_PROBE, true, (file) => {
-    try {
-      file.truncate(size);
-      return file.write(Uint8Array.of(0), { at: 0 }) === 1;
-    } finally {
-      file.truncate(0);
-    }
-  }).catch(() => false);
+/** The probe is a hole and costs no writing. Its one real byte finds a disk that is itself full. */
+function canGrow(probe: OpenFile, size: number): boolean {
+  try {
+    probe.truncate(size);
+    return probe.write(Uint8Array.of(0), { at: 0 }) === 1;
+  } catch {
+    return false;
+  } finally {
+    probe.truncate(0);
+  }
 }
 
 const opfs = {
@@ -50,7 +52,7 @@ const opfs = {
 
   handle: (path: string): Promise<FileSystemFileHandle> => fileAt(path, true),
 
-  size: (path: string): Promise<number> => sizeOf(path).catch(ifMissing(0)),
+  size: (path: string): Promise<number> => sizeOf(path).catch(ifError(MISSING, 0)),
 
   read: (path: string, at: number, length: number): Promise<Uint8Array> =>
     withOpenFile(path, false, (file) => {
@@ -68,9 +70,9 @@ const opfs = {
   list: (path: string): Promise<string[]> =>
     folderAt(path)
       .then((folder) => ask(folder.keys(), (names) => Array.fromAsync(names)))
-      .catch(ifMissing([])),
+      .catch(ifError(MISSING, [])),
 
-  remove: (path: string): Promise<void> => remove(path).catch(ifMissing(undefined)),
+  remove: (path: string): Promise<void> => remove(path).catch(ifError(MISSING, undefined)),
 
   async sha256(path: string): Promise<string> {
     const hash = sha256.create();
@@ -84,13 +86,14 @@ const opfs = {
 
   /** Chromium's estimate always shows gigabytes to spare, so the last megabytes are tried out. */
   async freeBytes(): Promise<number> {
-    for (const size of PROBE_SIZES) {
-      if (!(await hasRoomFor(size))) continue;
-      if (size !== PROBE_SIZES[0]) return size;
-      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      return Math.max(size, quota - usage);
-    }
-    return 0;
+    const room = await withOpenFile(
+      ROOM_PROBE,
+      true,
+      (probe) => PROBE_SIZES.find((size) => canGrow(probe, size)) ?? 0,
+    ).catch(ifError(FULL.name, 0));
+    if (room !== PROBE_SIZES[0]) return room;
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return Math.max(room, quota - usage);
   },
 };
 
