@@ -43,7 +43,8 @@ jobs:
           distribution: temurin
           java-version: 17
       - run: npm run setup
-      - run: npx expo prebuild apps/mobile --platform android --no-install
+      - run: npx expo prebuild --platform android --no-install
+        working-directory: apps/mobile
       - run: ./gradlew assembleRelease -PreactNativeArchitectures=arm64-v8a
         working-directory: apps/mobile/android
 
@@ -56,7 +57,8 @@ jobs:
         with:
           node-version: 24
       - run: npm run setup
-      - run: npx expo prebuild apps/mobile --platform ios --no-install
+      - run: npx expo prebuild --platform ios --no-install
+        working-directory: apps/mobile
       - run: |
           pod install
           xcodebuild -workspace Dictation.xcworkspace -scheme Dictation -configuration Release \
