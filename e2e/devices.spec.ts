@@ -25,14 +25,15 @@ test("a quota that fills up pauses and saves the take, and little room is enough
     await leaveRoom(bytes);
     await expect(author.text(/^Storage is nearly full/)).toBeVisible();
     await author.untilIdle();
+    await page.reload();
     const length = (await author.seconds("duration")) - from;
     expect(length).toBeGreaterThan(1.4);
+    await expect(author.text(/was recovered/)).toBeHidden();
     return length;
   }
 
   const first = await recordUntilLeft(0);
   const second = await recordUntilLeft(8e6);
-  await page.reload();
   expectPieces(await author.piecesOf(await author.send()), [
     [0, first],
     [0, second, "second"],

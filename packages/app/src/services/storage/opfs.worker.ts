@@ -17,6 +17,7 @@ import {
   sizeOf,
   snapshotOf,
   withOpenFile,
+  writeByCopy,
 } from "./opfsHandles";
 
 const MISSING = "NotFoundError";
@@ -60,12 +61,20 @@ const opfs = {
       return transfer(bytes.subarray(0, file.read(bytes, { at })), [bytes.buffer]);
     }),
 
-  append: (path: string, bytes: Uint8Array): Promise<void> =>
-    withOpenFile(path, true, (file) => {
-      if (file.write(bytes, { at: file.getSize() }) !== bytes.length) throw FULL;
-    }).catch((error: Error) => {
-      throw error.name === FULL.name ? FULL : error;
-    }),
+  async append(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    let at: number | undefined;
+    try {
+      await withOpenFile(path, true, (file) => {
+        at = file.getSize();
+        if (file.write(bytes, { at }) !== bytes.length) throw FULL;
+      });
+    } catch (error) {
+      if ((error as Error).name !== FULL.name) throw error;
+      if (at === undefined) throw FULL;
+      // This saves the edit list of a take that used up the quota.
+      await writeByCopy(path, at, bytes).catch(() => Promise.reject(FULL));
+    }
+  },
 
   list: (path: string): Promise<string[]> =>
     folderAt(path)

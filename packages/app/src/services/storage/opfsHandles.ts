@@ -80,6 +80,17 @@ export function withOpenFile<Result>(
   });
 }
 
+/** Slow, since it copies the file. But it needs only that much room, and an open file takes 1 MiB. */
+export function writeByCopy(path: string, position: number, data: BufferSource): Promise<void> {
+  return turns.acquire(path, async () =>
+    ask(await fileAt(path), async (file) => {
+      const copy = await file.createWritable({ keepExistingData: true });
+      await copy.write({ type: "write", position, data });
+      await copy.close();
+    }),
+  );
+}
+
 export function keepOpen(path: string): Promise<void> {
   return withOpenFile(path, true, (file) => void keptOpen.set(path, file));
 }
