@@ -88,8 +88,12 @@ function slide(piece: Int16Array, skipped: number, span: number, from: number, t
 /** Unrolled, since without a JIT the loop costs as much as the arithmetic. */
 function scale(piece: Int16Array, factor: number): void {
   let i = piece.length;
-  while (i % 4 > 0) piece[--i] = (piece[i]! * factor) >> 14;
+  while (i % 8 > 0) piece[--i] = (piece[i]! * factor) >> 14;
   while (i > 0) {
+    piece[--i] = (piece[i]! * factor) >> 14;
+    piece[--i] = (piece[i]! * factor) >> 14;
+    piece[--i] = (piece[i]! * factor) >> 14;
+    piece[--i] = (piece[i]! * factor) >> 14;
     piece[--i] = (piece[i]! * factor) >> 14;
     piece[--i] = (piece[i]! * factor) >> 14;
     piece[--i] = (piece[i]! * factor) >> 14;

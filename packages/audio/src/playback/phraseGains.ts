@@ -10,12 +10,12 @@ import {
   PEAKS_PER_STEP,
   levelAt,
 } from "../waveform/measure";
-import { BLOCK, rankOf, roomAt, stepsBetween } from "../waveform/room";
+import { BLOCK, rankOf, roomAt, stepsBetween, type Room } from "../waveform/room";
 import { soundsIn } from "../waveform/sounds";
 import { hasRhythm } from "../waveform/speech";
 
 /** Speech of this loudness measures −21 LUFS. */
-const TARGET = levelAt(-20.7);
+const TARGET = levelAt(-20.3);
 const NEAR_ENOUGH = 2 * DECIBEL;
 /** No sample is raised above this, which leaves the encoder room to overshoot. */
 export const CEILING = Math.floor(levelAt(-1));
@@ -23,16 +23,22 @@ export const CEILING = Math.floor(levelAt(-1));
 const MOST_YIELDED = 2 * DECIBEL;
 const MOST_GAIN = 36 * DECIBEL;
 const LOUDEST_RAISED_NOISE = TARGET - 8 * DECIBEL;
-/** This far above a phrase's vowels, a sound is a cough or a knock. */
-const OUTBURST = 12 * DECIBEL;
-const VOWEL_RANK = 0.7;
+/** A cough or a knock is this much louder than all else in its phrase, and no longer than this. */
+const OUTBURST = 7 * DECIBEL;
+const OUTBURST_STEPS = 12;
+/** What is further above a phrase's vowels is not its voice, however often it comes. */
+const MOST_ABOVE_VOWELS = 14 * DECIBEL;
+const VOWEL_RANK = 0.75;
 /** Neighbours this alike share one gain, which keeps the speaker's own emphasis. */
 const ALIKE = 3.5 * DECIBEL;
-/** A phrase that is shorter than this may be softer, in proportion, and still be the same voice. */
+/** It takes this long to tell a voice's level from the stress on a word. */
 const TELLING_LENGTH = 1.5 * PEAKS_PER_SECOND;
 /** A shorter piece beside a join is part of a word, and has no level of its own. */
 const SHORTEST_PIECE = 0.3 * PEAKS_PER_SECOND;
+const JUMP = 5 * DECIBEL;
+const BUSY_SHARE = 0.2;
 
+const NEARBY = [-2, -1, 0, 1, 2];
 const POWERS = Array.from({ length: LOUDEST_PEAK + 1 }, (_, level) => 10 ** (level / DECIBEL / 10));
 
 interface Phrase extends Range {
@@ -50,22 +56,29 @@ export interface PhraseGain extends Range {
 export const gainsIn = remembered((envelope, block): PhraseGain[] => {
   const phrases = phrasesIn(envelope, block);
   if (phrases.length === 0) return [];
-  const speech = phrases
-    .concat(...[-2, -1, 1, 2].map((offset) => phrasesIn(envelope, block + offset)))
-    .filter((phrase) => !phrase.isSteady)
-    .sort((a, b) => a.loudness - b.loudness);
+  const nearby = NEARBY.flatMap((offset) => phrasesIn(envelope, block + offset));
+  // One drawn-out word may be steady too.
+  const speech = nearby.every((it) => it.isSteady)
+    ? []
+    : nearby.filter((it) => !it.isSteady || it.to - it.from < TELLING_LENGTH);
+  speech.sort((a, b) => a.loudness - b.loudness);
   return phrases.map((it) => ({ from: it.from, to: it.to, gain: gainOf(envelope, it, speech) }));
 });
 
-/** A join parts a sound, since a correction may have been spoken closer to the phone. */
+/** A join parts a sound if the level jumps there, as at a correction spoken closer to the phone. */
 const phrasesIn = remembered((envelope, block): Phrase[] => {
   const { samplesPerPeak } = envelope;
   const phrases: Phrase[] = [];
   for (let { from, to } of soundsIn(envelope, block)) {
-    for (const join of envelope.joinsBetween(from * samplesPerPeak, to * samplesPerPeak)) {
-      const at = Math.ceil(join / samplesPerPeak);
+    const joins = envelope
+      .joinsBetween(from * samplesPerPeak, to * samplesPerPeak)
+      .map((join) => Math.ceil(join / samplesPerPeak));
+    for (const [index, at] of joins.entries()) {
       if (Math.min(at - from, to - at) < SHORTEST_PIECE) continue;
-      phrases.push(measurePhrase(envelope, from, at));
+      const head = measurePhrase(envelope, from, at);
+      const next = Math.min(to, Math.max(at + SHORTEST_PIECE, joins[index + 1] ?? to));
+      if (Math.abs(head.vowels - measurePhrase(envelope, at, next).vowels) < JUMP) continue;
+      phrases.push(head);
       from = at;
     }
     phrases.push(measurePhrase(envelope, from, to));
@@ -74,33 +87,66 @@ const phrasesIn = remembered((envelope, block): Phrase[] => {
 });
 
 function measurePhrase(envelope: Envelope, from: number, to: number): Phrase {
-  const levels = envelope.levels(BYTE.weighted, from, to, PEAKS_PER_STEP).sort();
+  const levels = withoutOutburst(envelope.levels(BYTE.weighted, from, to, PEAKS_PER_STEP));
   const vowels = rankOf(levels, VOWEL_RANK);
   let count = levels.length;
-  while (levels[count - 1]! > vowels + OUTBURST) count--;
+  while (levels[count - 1]! > vowels + MOST_ABOVE_VOWELS) count--;
   let power = 0;
   for (let i = 0; i < count; i++) power += POWERS[levels[i]!]!;
   const loudness = 10 * Math.log10(power / count) * DECIBEL;
   return { from, to, vowels, loudness, isSteady: !hasRhythm(stepsBetween(envelope, from, to)) };
 }
 
+/** Sorted, and less the moments around the loudest if that towers over all the rest. */
+function withoutOutburst(levels: Uint8Array): Uint8Array {
+  const all = levels.slice().sort();
+  // In a few words, one that is stressed towers too.
+  if (levels.length < TELLING_LENGTH / PEAKS_PER_STEP) return all;
+  const from = Math.max(0, levels.indexOf(all.at(-1)!) - OUTBURST_STEPS / 4);
+  const rest = levels.fill(0, from, from + OUTBURST_STEPS).sort();
+  return all.at(-1)! - rest.at(-1)! > OUTBURST ? rest.subarray(rest.lastIndexOf(0) + 1) : all;
+}
+
 function gainOf(envelope: Envelope, phrase: Phrase, speech: Phrase[]): number {
   const { from, to } = phrase;
-  const wanted = TARGET - (voiceOf(phrase, speech) ?? TARGET);
+  const room = roomAt(envelope, Math.floor((from + to) / 2 / BLOCK));
+  const voice = sameVoice(
+    phrase,
+    speech,
+    room,
+    Math.min(envelope.peakCount, NEARBY.length * BLOCK),
+  );
+  const wanted = TARGET - (medianLoudness(voice) ?? TARGET);
   if (Math.abs(wanted) <= NEAR_ENOUGH) return 0;
   if (wanted < 0) return Math.round(wanted);
-  const { noise } = roomAt(envelope, Math.floor((from + to) / 2 / BLOCK));
-  const gain = Math.round(Math.min(wanted, MOST_GAIN, LOUDEST_RAISED_NOISE - noise));
+  const gain = Math.round(Math.min(wanted, MOST_GAIN, LOUDEST_RAISED_NOISE - room.noise));
   const headroom = CEILING - envelope.levels(BYTE.raw, from, to).sort().at(-1)!;
   return Math.max(0, gain - headroom > MOST_YIELDED ? gain : Math.min(gain, headroom));
 }
 
-/** The median loudness, by time, of the speech that is like this phrase. None for noise or a tone. */
-function voiceOf({ from, to, vowels, isSteady }: Phrase, speech: Phrase[]): number | undefined {
-  // One syllable may be steady too.
-  if (isSteady && to - from > 2 * SHORTEST_PIECE) return undefined;
-  const louder = ALIKE * Math.max(1, TELLING_LENGTH / (to - from));
+/** The phrases that set this one's gain, among the speech of `time` peaks. None for noise or a tone. */
+function sameVoice(phrase: Phrase, speech: Phrase[], room: Room, time: number): Phrase[] {
+  const { vowels } = phrase;
+  if (!speech.includes(phrase)) return [];
+  const louder = ALIKE * doubtOf(phrase);
   const alike = speech.filter((it) => it.vowels >= vowels - ALIKE && it.vowels <= vowels + louder);
-  let half = alike.reduce((sum, it) => sum + it.to - it.from, 0) / 2;
-  return alike.find((it) => (half -= it.to - it.from) <= 0)?.loudness;
+  const isClear = (it: Phrase): boolean =>
+    it.vowels > room.murmur + (room.unrest / 2) * doubtOf(it);
+  // Other voices rise above their own murmur only now and then. They get the author's gain, or none.
+  return isClear(phrase) || timeOf(alike) > BUSY_SHARE * time ? alike : speech.filter(isClear);
+}
+
+/** Of phrases that are sorted by it. One with a cough in it cannot move a median far. */
+function medianLoudness(phrases: Phrase[]): number | undefined {
+  let half = timeOf(phrases) / 2;
+  return phrases.find(({ from, to }) => (half -= to - from) <= 0)?.loudness;
+}
+
+/** From 1 up. The shorter a phrase, the less its level says about the voice. */
+function doubtOf({ from, to }: Range): number {
+  return Math.max(1, TELLING_LENGTH / (to - from));
+}
+
+function timeOf(phrases: Phrase[]): number {
+  return phrases.reduce((sum, { from, to }) => sum + to - from, 0);
 }

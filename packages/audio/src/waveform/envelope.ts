@@ -11,7 +11,9 @@ export interface Envelope {
   peakCount: number;
   /** Where one piece of a take meets another, in order. */
   joins: number[];
-  /** Those after `from`, up to and at `to`. */
+  /** The joins at which the author did more than pause and go on. */
+  readonly corrections: number[];
+  /** The joins after `from`, up to and at `to`. */
   joinsBetween(from: number, to: number): number[];
   /** The raw level at a sample. 0 outside the recording. */
   peakAt(position: number): number;
@@ -29,6 +31,7 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
   const peakCount = Math.ceil(length / samplesPerPeak);
   // Callers walk along the recording, so the segment they want is at or near the last one.
   let index = 0;
+  let corrections: number[] | undefined;
 
   function walkTo(position: number): number {
     while (index < joins.length && position >= joins[index]!) index++;
@@ -42,16 +45,23 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
   }
 
   function levels(byte: number, from: number, to: number, stride: number = 1): Uint8Array {
-    const countUpTo = (peak: number): number =>
-      Math.max(0, Math.ceil((Math.min(peak, to) - from) / stride));
-    const found = new Uint8Array(countUpTo(to));
-    for (let filled = countUpTo(0), count = countUpTo(peakCount); filled < count;) {
+    const found = new Uint8Array(to > from ? Math.ceil((to - from) / stride) : 0);
+    const end = Math.min(to, peakCount);
+    for (let filled = from < 0 ? Math.ceil(-from / stride) : 0; from + filled * stride < end;) {
       const first = storedAt((from + filled * stride) * samplesPerPeak);
-      const until = countUpTo(Math.ceil(ends[index]! / samplesPerPeak));
+      const until = Math.ceil((Math.min(end, ends[index]! / samplesPerPeak) - from) / stride);
       peaks.copy(byte, first, stride, found, { from: filled, to: until });
       filled = until;
     }
     return found;
+  }
+
+  /** Whether a take begins here that was made straight after the whole of the one before. */
+  function goesOnAt(join: number): boolean {
+    const [before, after] = [list[join]!, list[join + 1]!];
+    const end = before.take + Math.ceil((before.start + before.length) / samplesPerPeak);
+    // A converted take uses up one number more.
+    return after.start === 0 && (after.take === end + 1 || after.take === end + 2);
   }
 
   return {
@@ -59,6 +69,9 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
     samplesPerPeak,
     peakCount,
     joins,
+    get corrections() {
+      return (corrections ??= joins.filter((_, join) => !goesOnAt(join)));
+    },
     joinsBetween: (from, to) => joins.slice(walkTo(from), walkTo(to)),
     peakAt: (at) => (at < 0 || at >= length ? 0 : peaks.at(storedAt(at), BYTE.raw)),
     levels,
@@ -69,11 +82,12 @@ export function envelopeOf(list: EditList, peaks: Peaks, sampleRate: number): En
 type Finding<T> = (envelope: Envelope, key: number) => T;
 
 /** An envelope never changes, so `find` need run only once for each key. */
-export function remembered<T>(find: Finding<T>): Finding<T> {
+export function remembered<T extends object>(find: Finding<T>): Finding<T> {
   return (envelope, key) => {
     let found = envelope.memory.get(find);
     if (!found) envelope.memory.set(find, (found = new Map()));
-    if (!found.has(key)) found.set(key, find(envelope, key));
-    return found.get(key) as T;
+    let value = found.get(key) as T | undefined;
+    if (!value) found.set(key, (value = find(envelope, key)));
+    return value;
   };
 }

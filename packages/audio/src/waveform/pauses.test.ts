@@ -1,10 +1,13 @@
-import { expect, test } from "vitest";
-import { RATE, dictaphone } from "../../testing/dictaphone";
-import { joined, noise, seededRandom } from "../../testing/signals";
+import { describe, expect, test } from "vitest";
+import { burst, inRoom, recordingOf } from "../../testing/rooms";
+import { joined, noise, seededRandom, tone } from "../../testing/signals";
+import { LACKS_SPEECH, SPEECH_RATE as RATE, letter, mixed } from "../../testing/speech";
 import { pausesBetween } from "./pauses";
 
-async function stopsIn(original) {
-  const { envelope } = (await dictaphone({ original })).view;
+const envelopeOf = async (samples) => (await recordingOf(samples)).audio().envelope;
+
+async function stopsIn(samples) {
+  const envelope = await envelopeOf(samples);
   return pausesBetween(envelope, 0, envelope.length).map((pause) => pause.bound);
 }
 
@@ -45,4 +48,93 @@ test("a long think, with a tap on the glass in it, is one pause", async () => {
   expect(await stopsIn(joined(speech(), room(), noise(200, random), room(), speech()))).toEqual([
     Math.round(25.51 * RATE),
   ]);
+});
+
+test("silence at either end has its bound at that end, and a long pause comes back whole", async () => {
+  const random = seededRandom(3);
+  const parts = [1, 2, 100, 2, 3].map((seconds, i) =>
+    noise(seconds * RATE, random, i % 2 ? 12_000 : 50),
+  );
+  const envelope = await envelopeOf(joined(...parts));
+  const at = (second) =>
+    pausesBetween(envelope, second * RATE, second * RATE).map((it) =>
+      [it.from, it.bound, it.to].map((at) => +(at / RATE).toFixed(1)),
+    );
+  expect([0, 2, 4, 102, 108].map(at)).toEqual([
+    [[0, 0, 1]],
+    [],
+    [[3, 102.5, 103]],
+    [[3, 102.5, 103]],
+    [[105, 108, 108]],
+  ]);
+});
+
+test.each([50, 1000])("a recording that is only a tone of %i Hz has no pause", async (hertz) => {
+  expect(await stopsIn(tone(70 * RATE, hertz, RATE))).toEqual([]);
+});
+
+describe.skipIf(LACKS_SPEECH)("human speech", () => {
+  /** One stop in each gap and at each end, and no other. */
+  async function expectPhrases(samples, phrases) {
+    const gapOf = (stop) =>
+      phrases.some(({ from, to }) => stop > from && stop < to)
+        ? `inside a phrase at ${stop / RATE} s`
+        : phrases.filter(({ to }) => to <= stop).length;
+    expect((await stopsIn(samples)).map(gapOf)).toEqual([...phrases.keys(), phrases.length]);
+  }
+
+  test.each([
+    ["hiss", 40],
+    ["hiss", 15],
+    ["fan", 15],
+    ["hum", 0],
+    ["car", 0],
+  ])("has the same phrases over %s that is %i dB softer", async (room, below) => {
+    const { samples, phrases } = letter(Array(12).fill(-28));
+    await expectPhrases(inRoom(samples, room, -28 - below), phrases);
+  });
+
+  test("keeps nine in ten of its gaps among other voices that are 10 dB softer", async () => {
+    const { samples, phrases } = letter(Array(31).fill(-28));
+    const stops = await stopsIn(inRoom(samples, "voices", -38));
+    const found = phrases
+      .slice(1)
+      .filter(({ from }, i) => stops.some((stop) => stop >= phrases[i].to && stop <= from));
+    expect(found.length).toBeGreaterThanOrEqual(27);
+    expect(stops.length).toBeLessThan(1.25 * phrases.length);
+  });
+
+  test("has the same phrases from a microphone with a large offset", async () => {
+    const { samples, phrases } = letter(Array(6).fill(-35));
+    await expectPhrases(
+      inRoom(samples, "hiss", -70).map((sample) => sample + 8000),
+      phrases,
+    );
+  });
+
+  test("is still phrases where the voice drops 24 dB, once or for good", async () => {
+    const { samples, phrases } = letter([-22, -22, -46, -22, -22, -46, -46, -46]);
+    await expectPhrases(inRoom(samples, "fan", -75), phrases);
+  });
+
+  test("gains no phrase from the thumb that begins and ends the take", async () => {
+    const { samples, phrases } = letter([-30, -30]);
+    const knock = burst(0.02, -3);
+    const knocked = mixed(mixed(samples, knock), knock, samples.length - knock.length);
+    await expectPhrases(inRoom(knocked, "fan", -70), phrases);
+  });
+
+  test("has the same pauses from any range, whatever was asked before", async () => {
+    const recording = await recordingOf(inRoom(letter(Array(15).fill(-28)).samples, "voices", -38));
+    const fresh = () => recording.audio([...recording.history.list]).envelope;
+    const all = pausesBetween(fresh(), 0, recording.length);
+    const random = seededRandom(5);
+    for (let count = 0; count < 100; count++) {
+      const from = random() * recording.length;
+      const to = from + random() ** 3 * 20 * RATE;
+      expect(pausesBetween(fresh(), from, to)).toEqual(
+        all.filter((it) => it.to >= from && it.from <= to),
+      );
+    }
+  });
 });

@@ -2,8 +2,9 @@
 
 import type { Range } from "../edit/editList";
 import type { Envelope } from "./envelope";
-import { PEAKS_PER_SECOND } from "./measure";
-import { SHORTEST_PAUSE } from "./runs";
+import { BYTE, PEAKS_PER_SECOND } from "./measure";
+import { BLOCK, roomAt } from "./room";
+import { SHORTEST_PAUSE, shortestPauseIn } from "./runs";
 import { foundAround, soundsIn } from "./sounds";
 
 /** Noise hides a phrase's soft start, so the cursor stops this many peaks ahead of what was heard. */
@@ -31,9 +32,17 @@ export function pausesBetween(envelope: Envelope, from: number, to: number): Pau
     const end = found[i]?.from ?? searched.to;
     // With nothing on either side of it, it is no pause.
     if (end - start < SHORTEST_PAUSE || end - start === peakCount) continue;
-    const lead = end === peakCount ? 0 : Math.min(LEAD_IN, Math.floor((end - start) / 2));
-    const bound = start === 0 ? 0 : end - lead;
+    const bound = start === 0 ? 0 : end === peakCount ? end : boundIn(envelope, start, end);
     pauses.push({ from: inSamples(start), to: inSamples(end), bound: inSamples(bound) });
   }
   return pauses.filter((pause) => pause.to >= from && pause.from <= to);
+}
+
+/** In peaks. Where noise may hide a word in the pause, it moves to the quietest moment nearby. */
+function boundIn(envelope: Envelope, from: number, to: number): number {
+  const lead = Math.min(LEAD_IN, Math.floor((to - from) / 2));
+  const isNoisy = shortestPauseIn(roomAt(envelope, Math.floor(to / BLOCK))) > SHORTEST_PAUSE;
+  const play = isNoisy ? Math.floor(lead / 2) : 0;
+  const levels = envelope.levels(BYTE.band, to - lead - play, to - lead + play + 1);
+  return to - lead - play + levels.indexOf(Math.min(...levels));
 }

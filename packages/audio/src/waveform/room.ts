@@ -16,6 +16,8 @@ const SHARE = 0.05;
 /** Beyond this, the quiet stretches were soft speech: the author has hardly paused. */
 const MOST_ABOVE_FLOOR = 12 * DECIBEL;
 const MOST_UNREST = 5 * DECIBEL;
+/** How far above the noise a voice is expected where none is heard. */
+export const USUAL_CONTRAST = 20 * DECIBEL;
 
 /** Levels in the speech band. */
 export interface Room {
@@ -23,6 +25,8 @@ export interface Room {
   noise: number;
   /** How far it swings: hardly at all for a fan, and widely for other voices. */
   unrest: number;
+  /** Whatever stays below this may be the background itself. */
+  murmur: number;
   voice: number;
 }
 
@@ -41,20 +45,34 @@ export const levelsIn = remembered((envelope, block) => {
   return { steps, stretches };
 });
 
-/** The stretches of a block and of its two neighbours. */
-export function stretchesAround(envelope: Envelope, block: number): number[] {
-  const at = (offset: number): number[] => levelsIn(envelope, block + offset).stretches;
-  return at(-1).concat(at(0), at(1));
-}
+/** The same for a block with its two neighbours, but with the steps sorted. */
+export const levelsAround = remembered((envelope, block) => {
+  const before = levelsIn(envelope, block - 1);
+  const own = levelsIn(envelope, block);
+  const after = levelsIn(envelope, block + 1);
+  const steps = new Uint8Array(before.steps.length + own.steps.length + after.steps.length);
+  steps.set(before.steps);
+  steps.set(own.steps, before.steps.length);
+  steps.set(after.steps, steps.length - after.steps.length);
+  return {
+    steps: steps.sort(),
+    stretches: before.stretches.concat(own.stretches, after.stretches),
+  };
+});
 
 const heardAround = remembered((envelope, block) => {
-  const steps = stepsBetween(envelope, (block - 1) * BLOCK, (block + 2) * BLOCK).sort();
+  const { steps, stretches } = levelsAround(envelope, block);
   const floor = rankOf(steps, SHARE);
   const voice = rankOf(steps, 1 - SHARE);
-  if (floor > LOUDEST_ROOM) return { floor: 0, noise: USUAL_ROOM, unrest: 0, voice };
-  const stretches = new Uint8Array(stretchesAround(envelope, block)).sort();
-  const noise = Math.max(floor, Math.min(rankOf(stretches, SHARE), floor + MOST_ABOVE_FLOOR));
-  return { floor, noise, unrest: Math.min(MOST_UNREST, noise - floor), voice };
+  if (floor > LOUDEST_ROOM)
+    return { floor: 0, noise: USUAL_ROOM, unrest: 0, murmur: USUAL_ROOM, voice };
+  const quiet = rankOf(new Uint8Array(stretches).sort(), SHARE);
+  const noise = Math.max(floor, Math.min(quiet, floor + MOST_ABOVE_FLOOR));
+  const unrest = Math.min(MOST_UNREST, noise - floor);
+  const murmur = noise + 3 * DECIBEL + 1.6 * unrest;
+  // Nobody speaks for two blocks at so even a level.
+  const isVoiceless = voice < murmur && steps.length * PEAKS_PER_STEP >= 2 * BLOCK;
+  return { floor, noise, unrest, murmur, voice: isVoiceless ? noise + USUAL_CONTRAST : voice };
 });
 
 /** The noisier side of a block counts, so that the quiet before a car starts hides no pause after it. */
@@ -62,8 +80,7 @@ export const roomAt = remembered((envelope, block): Room => {
   const last = Math.round(envelope.peakCount / BLOCK) - 1;
   const near = (offset: number): ReturnType<typeof heardAround> =>
     heardAround(envelope, Math.max(1, block - 1, Math.min(last - 1, block + offset)));
-  const { noise, unrest } = near(near(-1).floor > near(1).floor ? -1 : 1);
-  return { noise, unrest, voice: near(0).voice };
+  return { ...near(near(-1).floor > near(1).floor ? -1 : 1), voice: near(0).voice };
 });
 
 /** The level that this share of the sorted levels lies below. */

@@ -3,7 +3,7 @@
 import type { Range } from "../edit/editList";
 import { remembered } from "./envelope";
 import { DECIBEL, PEAKS_PER_SECOND, PEAKS_PER_STEP } from "./measure";
-import { BLOCK, STEPS_PER_STRETCH, levelsIn, roomAt, stretchesAround, type Room } from "./room";
+import { BLOCK, STEPS_PER_STRETCH, levelsAround, levelsIn, roomAt, type Room } from "./room";
 
 /** Longer than the silence inside a word, such as the one before a "p" or a "t". */
 export const SHORTEST_PAUSE = 0.25 * PEAKS_PER_SECOND;
@@ -16,8 +16,13 @@ const LEAST_BELOW_VOICE = 9.5 * DECIBEL;
 /** This far below the speech on both its sides, a sound is breath or echo. */
 const BREATH = 30 * DECIBEL;
 
-export function thresholdOf({ noise, unrest, voice }: Room): number {
-  return Math.max(noise, Math.min(noise + unrest / 2, voice - LEAST_BELOW_VOICE)) + DECIBEL / 2;
+function thresholdOf({ noise, unrest, voice }: Room): number {
+  return Math.max(noise, Math.min(noise + 0.7 * unrest, voice - LEAST_BELOW_VOICE)) + DECIBEL / 2;
+}
+
+/** A sound reaches down to the threshold, but only counts if it also rises above this. */
+export function clearLevelOf(room: Room): number {
+  return Math.floor(thresholdOf(room) + (room.unrest + DECIBEL) / 2);
 }
 
 export function shortestPauseIn(room: Room): number {
@@ -35,17 +40,18 @@ export const runsIn = remembered((envelope, block): Range[] => {
   const room = roomAt(envelope, block);
   const shortestPause = shortestPauseIn(room);
   const least = Math.floor(thresholdOf(room));
-  // A burst reaches down to the threshold, but only counts if it also rises clear of it.
-  const clear = Math.floor(thresholdOf(room) + 0.7 * room.unrest + DECIBEL / 2);
-  const stretches = stretchesAround(envelope, block);
-  let stretch = levelsIn(envelope, block - 1).stretches.length;
+  const clear = clearLevelOf(room);
+  const { steps: sorted, stretches } = levelsAround(envelope, block);
+  const loudestBreath = Math.ceil(sorted.at(-1)! - BREATH);
+  const earlier = levelsIn(envelope, block - 1).steps.length;
 
   const runs: Range[] = [];
-  for (let i = 0, start = 0, threshold = least, isClear = false; i <= count; i++) {
-    if (i % STEPS_PER_STRETCH === 0)
-      threshold = Math.max(least, speechAround(stretches, stretch++) - BREATH);
+  for (let i = 0, start = 0, isClear = false; i <= count; i++) {
     const level = i < count ? steps[i]! : 0;
-    if (level > threshold) {
+    const isSound =
+      level > least &&
+      (level > loudestBreath || level > speechAround(stretches, earlier + i) - BREATH);
+    if (isSound) {
       isClear ||= level > clear;
       continue;
     }
@@ -63,7 +69,8 @@ export const runsIn = remembered((envelope, block): Range[] => {
 });
 
 /** The softer of the two sides, so that neither a cough nor a louder phrase hides a soft voice. */
-function speechAround(stretches: number[], at: number): number {
+function speechAround(stretches: number[], step: number): number {
+  const at = Math.floor(step / STEPS_PER_STRETCH);
   return Math.min(loudestOfFour(stretches, at - 4), loudestOfFour(stretches, at + 1));
 }
 

@@ -3,18 +3,21 @@
 import type { Range } from "../edit/editList";
 import { remembered, type Envelope } from "./envelope";
 import { BYTE, DECIBEL, PEAKS_PER_SECOND, PEAKS_PER_STEP } from "./measure";
-import { BLOCK, roomAt, stepsBetween, type Room } from "./room";
-import { runsIn, shortestPauseIn, thresholdOf } from "./runs";
+import { BLOCK, roomAt, type Room } from "./room";
+import { clearLevelOf, runsIn, shortestPauseIn } from "./runs";
 
 /** A sound that has filled this many blocks is parted, so that nothing waits for its end. */
 const ENDLESS_BLOCKS = 4;
 /** How far a pause is followed. */
 const REACH_BLOCKS = (120 * PEAKS_PER_SECOND) / BLOCK;
 /** A shorter sound must be loud to count: a faint one is a breath, or a word from the next desk. */
-const BRIEF = 0.6 * PEAKS_PER_SECOND;
-const FAINT = 22 * DECIBEL;
-/** A syllable holds its level within this for three steps. A knock has died away by then. */
-const HELD_WITHIN = 14 * DECIBEL;
+export const BRIEF = 0.6 * PEAKS_PER_SECOND;
+const FAINT = 27 * DECIBEL;
+/** A syllable stays near its top for this long. A knock has died away by then. */
+const SYLLABLE = 0.08 * PEAKS_PER_SECOND;
+const NEAR_TOP = 12 * DECIBEL;
+/** How fast a top is forgotten: more slowly than a room's echo fades. */
+const FORGOTTEN_PER_PEAK = DECIBEL / 2;
 
 /** The sounds that begin in a block, whole and in order. */
 export const soundsIn = remembered((envelope, block): Range[] => {
@@ -73,13 +76,19 @@ function endOfLastRun(envelope: Envelope, block: number): number {
 }
 
 function holdsSyllable(envelope: Envelope, { from, to }: Range, room: Room): boolean {
-  const { noise, unrest, voice } = room;
-  const least = to - from > BRIEF ? 0 : Math.max(voice - FAINT, noise + 3 * DECIBEL + 1.6 * unrest);
-  const steps = stepsBetween(envelope, from, to);
-  for (let i = 2; i < steps.length; i++) {
-    const held = Math.min(steps[i - 2]!, steps[i - 1]!, steps[i]!);
-    const top = Math.max(steps[i - 3] ?? 0, steps[i - 2]!, steps[i - 1]!, steps[i]!);
-    if (top > least && top - held < HELD_WITHIN && held > thresholdOf(room)) return true;
+  const least = to - from > BRIEF ? 0 : Math.max(room.murmur, room.voice - FAINT);
+  const clear = clearLevelOf(room);
+  let top = 0;
+  let held = 0;
+  // A little at a time, since speech shows itself at once.
+  for (let at = from; at < to; at += 3 * SYLLABLE) {
+    const levels = envelope.levels(BYTE.band, at, Math.min(to, at + 3 * SYLLABLE));
+    for (let i = 0; i < levels.length; i++) {
+      const level = levels[i]!;
+      top = Math.max(level, top - FORGOTTEN_PER_PEAK);
+      held = Math.max(0, level > clear && level > top - NEAR_TOP ? held + 1 : held - 1);
+      if (held >= SYLLABLE && top > least) return true;
+    }
   }
   return false;
 }

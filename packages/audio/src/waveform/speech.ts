@@ -10,6 +10,8 @@ const STEPS_PER_SYLLABLE = 3;
 /** From one tenth of a second to the next, speech changes by more than this in most places. */
 const SWING = 4 * DECIBEL;
 const LEAST_SWINGING_SHARE = 0.25;
+/** A word of one vowel swings only at its flanks. */
+const FLANK = 0.1 * PEAKS_PER_SECOND;
 const LEAST_ABOVE_NOISE = 6 * DECIBEL;
 
 const CLIPPED = levelAt(-0.4);
@@ -38,8 +40,8 @@ export function soundLevel(envelope: Envelope, range: Range): number {
 export function hasSpeech(envelope: Envelope, range: Range): boolean {
   const { from, to } = inPeaks(envelope, range);
   const isSpeech = (sound: Range): boolean => {
-    const start = Math.max(from, sound.from);
-    const steps = stepsBetween(envelope, start, Math.min(to, sound.to));
+    const start = Math.max(from, sound.from - FLANK);
+    const steps = stepsBetween(envelope, start, Math.min(to, sound.to + FLANK));
     const { noise } = roomAt(envelope, Math.floor(start / BLOCK));
     const least = hasRhythm(steps) ? noise + LEAST_ABOVE_NOISE : LOUDEST_ROOM;
     return syllableLevel(steps) > least;
