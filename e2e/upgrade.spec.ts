@@ -94,5 +94,5 @@ test("all that version 1 stored in a browser opens whole, with no new sign-in", 
   await expect(page.getByRole("switch", { name: "Wi-Fi only" })).toBeChecked();
   await author.tab("Memos");
   await author.tap(/^Memo 2027.*Done/);
-  await expect(author.field("Recognized text")).toHaveValue("Call the court.");
+  await expect(author.field("Text")).toHaveValue("Call the court.");
 });

@@ -16,6 +16,8 @@ import {
 } from "./recordIndex";
 import type { RecordStore } from "./recordStore";
 
+const NOT_INDEXED =
+  "Not all earlier dictations can be listed yet. Check that there is free storage, then open the app again.";
 const PAGE = 20;
 /** For the jobs that go through many records. */
 const BATCH = 50;
@@ -44,7 +46,11 @@ export class RecordLoader {
   /** The top of Sent and of Memos. */
   async loadRest(): Promise<void> {
     await Promise.all([
-      this.lock.acquire("lists", () => this.completeIndex()),
+      this.lock
+        .acquire("lists", () => this.completeIndex())
+        .catch((cause: unknown) => {
+          throw new Error(NOT_INDEXED, { cause });
+        }),
       this.loadOlder("sent"),
       this.loadOlder("memos"),
     ]);
