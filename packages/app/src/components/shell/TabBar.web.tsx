@@ -1,5 +1,7 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 import { useTabs } from "../../hooks/useTabs";
 import { Icon } from "../../ui/Icon";
@@ -9,6 +11,7 @@ export function TabBar(): ReactNode {
   const { colors, type } = useUnistyles().theme;
   return (
     <Tabs
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{
         headerShown: false,
         tabBarStyle: { height: 60, backgroundColor: colors.bar },
@@ -29,5 +32,15 @@ export function TabBar(): ReactNode {
         />
       ))}
     </Tabs>
+  );
+}
+
+/** A tab that was left stays in the page, where a keyboard and a screen reader would still reach it. */
+function Scene({ children }: PropsWithChildren): ReactNode {
+  const inert = !useIsFocused();
+  return (
+    <View aria-hidden={inert} {...{ inert }} style={{ flex: 1 }}>
+      {children}
+    </View>
   );
 }
