@@ -30,20 +30,12 @@ export default function Send(): ReactNode {
   if (!dictation) return <LeaveTo tab="/" />;
   const isSending = busy || nextId !== undefined;
   if (dictation.state !== "draft" && !isSending) return <Progress dictation={dictation} />;
-
-  const send = (): Promise<void> => drafts.send(dictation.id, pairing.profile.recipients);
-  const sendAndNext = async (): Promise<void> => {
-    // Made first, so that a failure sends nothing. An unused draft is discarded by itself.
-    const id = await drafts.createAfter(dictation, pairing.templates);
-    await send();
-    setNextId(id);
-  };
   return (
     <Review
       draft={dictation}
       isSending={isSending}
-      onSend={() => run(send)}
-      onSendAndNext={() => run(sendAndNext)}
+      onSend={() => run(() => drafts.send(dictation.id, pairing.profile.recipients))}
+      onSendAndNext={() => run(() => drafts.sendAndNext(dictation, pairing).then(setNextId))}
     />
   );
 }

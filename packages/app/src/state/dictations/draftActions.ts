@@ -1,5 +1,5 @@
 import type { Dictation, Outbox } from "@dictation/delivery";
-import type { Recipient, Template } from "@dictation/protocol";
+import type { PairReply, Recipient, Template } from "@dictation/protocol";
 import AsyncLock from "async-lock";
 import { newId } from "../../services/device/ids";
 import type { Recordings } from "../recorder/recordings";
@@ -26,11 +26,6 @@ export class DraftActions {
     return (await this.parts.dictations.add(this.freshDraft(source))).id;
   }
 
-  async createAfter(last: Dictation, templates: Template[]): Promise<string> {
-    const next = draftAfter(last, this.freshDraft(sourceOf(last, templates)));
-    return (await this.parts.dictations.add(next)).id;
-  }
-
   /** A memo to record into. One is made only if none is empty. */
   emptyMemo(): Promise<string> {
     return this.lock.acquire("memo", async () => {
@@ -47,6 +42,14 @@ export class DraftActions {
     return photos.afterResizing(id, async () =>
       outbox.send(id, recipients, await recordings.freeze(id)),
     );
+  }
+
+  /** Returns the next draft's id. That is made first, so that any failure means that nothing was sent. */
+  async sendAndNext(draft: Dictation, { profile, templates }: PairReply): Promise<string> {
+    const next = draftAfter(draft, this.freshDraft(sourceOf(draft, templates)));
+    await this.parts.dictations.add(next);
+    await this.send(draft.id, profile.recipients);
+    return next.id;
   }
 
   /** Discards the drafts that were left with no details and no audio, not even to undo. */
