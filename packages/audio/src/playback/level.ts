@@ -68,10 +68,8 @@ function limit(gains: Int8Array, { from, to }: Range, envelope: Envelope): void 
   const raws = envelope.levels(BYTE.raw, from - 1, to + 1);
   const safe = CEILING - gains.slice().sort().at(-1)!;
   for (let i = raws.length - 1; i >= 0; i--) if (raws[i]! > safe) dip(from - 1 + i, raws[i]!);
-  for (const join of [
-    ...envelope.joinsBetween((from - 2) * span, (to + 2) * span),
-    envelope.length,
-  ])
+  const joins = envelope.joinsBetween((from - 2) * span, (to + 2) * span);
+  for (const join of [...joins, envelope.length])
     for (const at of [join - 1, join]) dip(Math.floor(at / span), envelope.peakAt(at));
 }
 

@@ -112,6 +112,11 @@ describe.skipIf(LACKS_SPEECH)("human speech", () => {
     );
   });
 
+  test("has the same phrases after the zeros of a microphone that wakes up late", async () => {
+    const { samples, phrases } = letter([-28, -28]);
+    await expectPhrases(inRoom(samples, "fan", -48).fill(0, 0, RATE / 2), phrases);
+  });
+
   test("is still phrases where the voice drops 24 dB, once or for good", async () => {
     const { samples, phrases } = letter([-22, -22, -46, -22, -22, -46, -46, -46]);
     await expectPhrases(inRoom(samples, "fan", -75), phrases);

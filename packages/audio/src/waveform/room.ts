@@ -1,7 +1,7 @@
 /** How loud the room and the voice are around a place. Lengths here are counted in peaks. */
 
 import { remembered, type Envelope } from "./envelope";
-import { BYTE, DECIBEL, PEAKS_PER_SECOND, PEAKS_PER_STEP, levelAt } from "./measure";
+import { BYTE, DECIBEL, PEAKS_PER_SECOND, PEAKS_PER_STEP, SILENT_PEAK, levelAt } from "./measure";
 
 /** Everything is judged anew for each block, since authors walk from room to room. */
 export const BLOCK = 5 * PEAKS_PER_SECOND;
@@ -62,11 +62,22 @@ export const levelsAround = remembered((envelope, block) => {
 
 const heardAround = remembered((envelope, block) => {
   const { steps, stretches } = levelsAround(envelope, block);
-  const floor = rankOf(steps, SHARE);
+  // The zeros of a microphone that is waking up say nothing about the room.
+  const waking =
+    block > 1
+      ? 0
+      : Math.max(
+          0,
+          levelsIn(envelope, 0).steps.findIndex((it) => it > SILENT_PEAK),
+        );
+  const floor = rankOf(steps.subarray(waking), SHARE);
   const voice = rankOf(steps, 1 - SHARE);
   if (floor > LOUDEST_ROOM)
     return { floor: 0, noise: USUAL_ROOM, unrest: 0, murmur: USUAL_ROOM, voice };
-  const quiet = rankOf(new Uint8Array(stretches).sort(), SHARE);
+  const quiet = rankOf(
+    new Uint8Array(stretches).subarray(waking / STEPS_PER_STRETCH).sort(),
+    SHARE,
+  );
   const noise = Math.max(floor, Math.min(quiet, floor + MOST_ABOVE_FLOOR));
   const unrest = Math.min(MOST_UNREST, noise - floor);
   const murmur = noise + 3 * DECIBEL + 1.6 * unrest;

@@ -10,7 +10,7 @@ export const SHORTEST_PAUSE = 0.25 * PEAKS_PER_SECOND;
 /** Noise hides the soft sounds on both sides of that silence too. */
 const SHORTEST_PAUSE_IN_NOISE = 0.45 * PEAKS_PER_SECOND;
 // How far the voice is above the threshold when no soft sound is hidden, and when all are.
-const CLEAR = 26 * DECIBEL;
+const QUIET = 26 * DECIBEL;
 const NOISY = 18 * DECIBEL;
 const LEAST_BELOW_VOICE = 9.5 * DECIBEL;
 /** This far below the speech on both its sides, a sound is breath or echo. */
@@ -26,7 +26,7 @@ export function clearLevelOf(room: Room): number {
 }
 
 export function shortestPauseIn(room: Room): number {
-  const hidden = (CLEAR - (room.voice - thresholdOf(room))) / (CLEAR - NOISY);
+  const hidden = (QUIET - (room.voice - thresholdOf(room))) / (QUIET - NOISY);
   return (
     SHORTEST_PAUSE + (SHORTEST_PAUSE_IN_NOISE - SHORTEST_PAUSE) * Math.max(0, Math.min(1, hidden))
   );
