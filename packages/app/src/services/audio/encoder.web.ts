@@ -1,36 +1,85 @@
-import { codecSchema } from "@dictation/protocol";
 import {
-  BlobSource,
-  BufferTarget,
-  Conversion,
-  Input,
+  BYTES_PER_SAMPLE,
+  WAV_HEADER_BYTES,
+  byteOffsetOf,
+  bytesOf,
+  sampleRateOf,
+  samplesIn,
+} from "@dictation/audio";
+import {
+  AudioSample,
+  AudioSampleSource,
   Mp4OutputFormat,
   Output,
-  WAVE,
+  Quality,
+  StreamTarget,
   getFirstEncodableAudioCodec,
 } from "mediabunny";
 import { disk, opfs } from "../storage/files.web";
+import { ask } from "../storage/opfsHandles";
 import type { EncodeAac } from "./contracts";
+
+/** mediabunny's own WAV reader hands over 50 ms at a time, which takes over a third longer. */
+const STEP_SECONDS = 2;
+/** The muxer keeps a record of every packet, so the usual 20 ms take three times the memory. */
+const OPUS_PACKET_MICROSECONDS = 60_000;
+const WRITE_BYTES = 2 ** 20;
 
 /** Uses the browser's own encoder. Chromium on Linux has none for AAC, but has one for Opus. */
 export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codecs }) => {
-  const input = new Input({ source: new BlobSource(await opfs.file(wavPath)), formats: [WAVE] });
-  try {
-    const sampleRate = await (await input.getPrimaryAudioTrack())?.getSampleRate();
-    const codec = await getFirstEncodableAudioCodec(
-      codecSchema.options.filter((it) => codecs.includes(it)),
-      {
-        numberOfChannels: 1,
-        sampleRate,
-        bitrate,
-      },
-    );
-    if (!codec) throw new Error("This browser cannot encode AAC, which your office needs.");
+  const header = new Uint8Array(WAV_HEADER_BYTES);
+  await disk.read(wavPath, 0, header);
+  const sampleRate = sampleRateOf(header);
+  const quality = new Quality({ bitrate });
+  const codec = await getFirstEncodableAudioCodec(codecs, {
+    numberOfChannels: 1,
+    sampleRate,
+    quality,
+  });
+  if (!codec) throw new Error("This browser cannot encode AAC, which your office needs.");
 
-    const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
-    await (await Conversion.init({ input, output, audio: { codec, bitrate } })).execute();
-    await disk.append(outputPath, new Uint8Array(output.target.buffer!));
-  } finally {
-    input.dispose();
+  const file = await opfs.handle(outputPath);
+  const target = new StreamTarget(await ask(file, (it) => it.createWritable()), {
+    chunked: true,
+    chunkSize: WRITE_BYTES,
+  });
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
+  const source = new AudioSampleSource({
+    codec,
+    quality,
+    onEncoderConfig({ opus }) {
+      if (opus) opus.frameDuration = OPUS_PACKET_MICROSECONDS;
+    },
+  });
+  output.addAudioTrack(source);
+  try {
+    await output.start();
+    const length = samplesIn(await disk.size(wavPath));
+    for (let from = 0; from < length; from += STEP_SECONDS * sampleRate) {
+      const sample = await stepAt(wavPath, from, sampleRate);
+      await source.add(sample).finally(() => sample.close());
+    }
+    await output.finalize();
+  } catch (error) {
+    // An open file could not be removed.
+    await Promise.allSettled([output.cancel()]);
+    throw error;
   }
 };
+
+/** The sample takes its buffer over, so that closing it leaves no garbage. */
+async function stepAt(wavPath: string, from: number, sampleRate: number): Promise<AudioSample> {
+  const data = new Int16Array(STEP_SECONDS * sampleRate);
+  const byteCount = await disk.read(wavPath, byteOffsetOf(from), bytesOf(data));
+  return new AudioSample(
+    new AudioData({
+      data,
+      transfer: [data.buffer],
+      format: "s16",
+      sampleRate,
+      numberOfChannels: 1,
+      numberOfFrames: byteCount / BYTES_PER_SAMPLE,
+      timestamp: (from / sampleRate) * 1e6,
+    }),
+  );
+}

@@ -11,17 +11,30 @@ const ROOM_PATIENCE_MS = 300;
 /** Open files that were refused room. Chromium doubles a file's share, so smaller ones may fit. */
 const cramped = new Set<string>();
 
+/** The worker hands each buffer back. With new ones, a long render piles up 100 MB of garbage. */
+let returnedBuffer: ArrayBuffer | null = null;
+
+function outgoingBytes(length: number): Uint8Array<ArrayBuffer> {
+  const buffer =
+    returnedBuffer && returnedBuffer.byteLength >= length
+      ? returnedBuffer
+      : new ArrayBuffer(length);
+  returnedBuffer = null;
+  return transfer(new Uint8Array(buffer, 0, length), [buffer]);
+}
+
 export const disk: Disk = {
   size: (path) => opfs.size(path),
   async read(path, offset, target) {
-    const bytes = await opfs.read(path, offset, target.length);
+    const bytes = await opfs.read(path, offset, outgoingBytes(target.length));
     target.set(bytes);
+    returnedBuffer = bytes.buffer;
     return bytes.length;
   },
-  append(path, bytes) {
-    // A view would be posted with the whole of its buffer.
-    const copy = new Uint8Array(bytes);
-    return opfs.append(path, transfer(copy, [copy.buffer]));
+  async append(path, bytes) {
+    const copy = outgoingBytes(bytes.length);
+    copy.set(bytes);
+    returnedBuffer = await opfs.append(path, copy);
   },
   async openToAppend(path) {
     await opfs.keepOpen(path);

@@ -21,6 +21,8 @@ import {
 } from "./opfsHandles";
 
 const MISSING = "NotFoundError";
+type Bytes = Uint8Array<ArrayBuffer>;
+
 const FULL = new DOMException("Storage is full.", "QuotaExceededError");
 const HASH_STEP_BYTES = 2 ** 20;
 const ROOM_PROBE = "room-probe";
@@ -55,13 +57,12 @@ const opfs = {
 
   size: (path: string): Promise<number> => sizeOf(path).catch(ifError(MISSING, 0)),
 
-  read: (path: string, at: number, length: number): Promise<Uint8Array> =>
-    withOpenFile(path, false, (file) => {
-      const bytes = new Uint8Array(length);
-      return transfer(bytes.subarray(0, file.read(bytes, { at })), [bytes.buffer]);
-    }),
+  read: (path: string, at: number, bytes: Bytes): Promise<Bytes> =>
+    withOpenFile(path, false, (file) =>
+      transfer(bytes.subarray(0, file.read(bytes, { at })), [bytes.buffer]),
+    ),
 
-  async append(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  async append(path: string, bytes: Bytes): Promise<ArrayBuffer> {
     let at: number | undefined;
     try {
       await withOpenFile(path, true, (file) => {
@@ -74,6 +75,7 @@ const opfs = {
       // This saves the edit list of a take that used up the quota.
       await writeByCopy(path, at, bytes).catch(() => Promise.reject(FULL));
     }
+    return transfer(bytes.buffer, [bytes.buffer]);
   },
 
   list: (path: string): Promise<string[]> =>
