@@ -15,6 +15,7 @@ import {
   systemClock,
   Tokens,
 } from "..";
+import { fastClock } from "../../testing/fastClock";
 import { type Passage, startFaultyProxy } from "../../testing/faultyProxy";
 import { MemorySecretStore } from "../../testing/memorySecretStore";
 import { MemoryStore } from "../../testing/memoryStore";
@@ -40,13 +41,7 @@ const UPLOAD_FAULTS = [
 ] as const;
 const OTHER_EVENTS = ["lostShortReply", "tokenRefreshed", "expiredTokenRefused", "repeatedUpload"];
 
-/** The phone's time runs fast, so that its timeouts and retry delays pass quickly. */
-const SPEED = 40;
-const startedAt = Date.now();
-const clock: Clock = {
-  now: () => startedAt + (Date.now() - startedAt) * SPEED,
-  after: (delayMs, callback) => systemClock.after(delayMs / SPEED, callback),
-};
+const clock = fastClock(40);
 
 const sha256 = (content: Buffer | string): Buffer => createHash("sha256").update(content).digest();
 
