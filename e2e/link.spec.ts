@@ -1,10 +1,10 @@
 import { expect, test } from "./support/test";
 
 test("check 1: link via QR code", async ({ author, office, device }) => {
-  await author.link();
-  await author.tab("Settings");
-  await author.tap("Unlink server");
-  await author.confirm("Unlink");
+  await device.context.route("**/pair", (route) => route.abort(), { times: 1 });
+  await author.tap("Continue");
+  await author.signIn();
+  await expect(author.text(/^Server unreachable/)).toBeVisible();
 
   await author.field("Server address").fill("");
   await author.tap("Scan QR code");
@@ -35,6 +35,11 @@ test("an address counts as people type it, and each failure is named", async ({
   await expect(author.text(/^Server unreachable/)).toBeVisible();
   await device.context.setOffline(false);
 
+  await device.context.route("**/openid-configuration", () => {}, { times: 1 });
+  await author.tap("Continue");
+  await expect(author.text("Connecting to your office…")).toBeVisible();
+  await author.tap("Cancel");
+
   await tryAddress(`  LocalHost:${office.port}/desk/ `);
   await (await author.openSignIn()).close();
   await expect(author.text("Sign-in was cancelled.")).toBeVisible();
@@ -47,6 +52,19 @@ test("an address counts as people type it, and each failure is named", async ({
   await expect(author.text(/^Server too old/)).toBeVisible();
 });
 
+test("Unlink ends and revokes the sign-in, so the next person needs a password", async ({
+  author,
+}) => {
+  await author.link();
+  await author.tab("Settings");
+  await author.tap("Unlink server");
+  const revoked = author.page.waitForResponse("**/oidc/revoke");
+  await author.confirm("Unlink");
+  expect((await revoked).status()).toBe(200);
+  await author.tap("Continue");
+  await expect((await author.openSignIn()).getByLabel("Password")).toBeVisible();
+});
+
 test("one user's queued dictation waits for that user, unseen by the next", async ({
   author,
   office,
@@ -54,6 +72,7 @@ test("one user's queued dictation waits for that user, unseen by the next", asyn
 }) => {
   const switchTo = async (userName, message) => {
     await author.tab("Settings");
+    await author.button("Sign out").scrollIntoViewIfNeeded();
     await author.tap("Sign out");
     await expect(author.text(message)).toBeVisible();
     await author.confirm("Sign out");

@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import { expect, expectPieces, test } from "./support/test";
 
 test.beforeEach(({ author }) => author.link());
@@ -22,6 +23,10 @@ test("check 7: offline queue", async ({ author, office, device }) => {
   const spoken = await author.speak(2);
   await author.tap("Send", "Send now");
   await expect(author.button(/^Letter/)).toContainText("Waiting for network");
+  await author.tab("Settings");
+  await author.tap("Sync now");
+  await expect(author.text(/^1 dictation still to send. You are offline/)).toBeVisible();
+  await author.tab("Sent");
   await expect(author.page.getByRole("tab", { name: "1 Sent" })).toBeVisible();
   expect(await office.stored()).toEqual([]);
 
@@ -63,6 +68,51 @@ test("a dictation that the office refuses shows why, and can be corrected and se
     [0, first],
     [0, second],
   ]);
+});
+
+test("one that the office may hold is copied to Drafts, and one that it dropped is sent again", async ({
+  author,
+  office,
+  device,
+}) => {
+  const { context } = device;
+  await context.route("**/dictations", (route) => route.abort());
+  await author.beginDictation();
+  const spoken = await author.speak(2);
+  await author.tap("Send", "Send now");
+  await expect(author.button(/^Letter/)).toContainText("The connection broke");
+
+  await context.route("**/dictations", async (route) => {
+    await context.route("**/pair", async (pairing) => {
+      const headers = { authorization: pairing.request().headers().authorization };
+      const json = await (
+        await office.fetch(`${office.url}/pair`, { method: "POST", headers })
+      ).json();
+      json.profile.recipients = json.profile.recipients.filter(({ id }) => id !== "nora-quinn");
+      await pairing.fulfill({ json });
+    });
+    await route.fulfill({
+      status: 422,
+      json: { error: "unknown_recipient", message: "She has left." },
+    });
+  });
+  await author.tap("Refresh", "Retry all", /Nora Quinn.*Failed.*She has left/, "Copy to Drafts");
+  await context.unroute("**/dictations");
+  await author.button("New dictation").waitFor();
+  await author.tab("Sent");
+  await author.tap(/You have made a copy/, "Remove");
+  await author.confirm("Remove");
+
+  await author.tab("Drafts");
+  await author.tap(/^Letter/, "Send");
+  await expect(author.text(/no longer on your office's list/)).toBeVisible();
+  await author.tap("Details");
+  await author.field("Recipient").selectOption("typing-pool");
+  await author.tap("Back", "Send now");
+  await expect(author.button(/^Letter/)).toContainText("Sent");
+  await rm((await author.untilStored(1))[0].folder, { recursive: true });
+  await author.tap("Refresh", /Not at the office/, "Send again");
+  expectPieces(await author.piecesOf((await author.untilStored(1))[0]), [[0, spoken]]);
 });
 
 test("a Wi-Fi login page in place of the receipt is tried again", async ({ author, device }) => {

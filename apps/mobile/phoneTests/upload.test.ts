@@ -10,6 +10,7 @@ import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { sendFile } from "../../../packages/app/src/services/office/upload";
 import { disk } from "../../../packages/app/src/services/storage/files";
 import { trustStore } from "./fakes";
+import { FileSystemUploadTask } from "./fakes/uploadTask";
 
 const BODY = randomBytes(300_000);
 const { cert, key, ca } = JSON.parse(
@@ -66,10 +67,20 @@ test("posts the file as the whole body with our headers, and reports progress to
   expect(onProgress).toHaveBeenLastCalledWith(BODY.length, BODY.length);
 });
 
-test("a refusal resolves with its status and text", async () => {
+test("a refusal resolves with its status, text and Retry-After", async () => {
   const sending = send();
-  (await arrival()).reply.writeHead(403).end("not your dictation");
-  expect(await sending).toMatchObject({ status: 403, body: "not your dictation" });
+  (await arrival()).reply.writeHead(429, { "Retry-After": "20" }).end("not now");
+  expect(await sending).toEqual({ status: 429, body: "not now", retryAfter: "20" });
+});
+
+test("with Wi-Fi only, the transfer is not handed to a session that outlives the foreground", async () => {
+  const start = jest.spyOn(FileSystemUploadTask.prototype, "start");
+  server.on("request", (request, reply) => request.resume().on("end", () => reply.end()));
+  for (const wifiOnly of [false, true]) await send({ wifiOnly });
+  expect(start.mock.calls.map((call) => call[2])).toMatchObject([
+    { sessionType: "background" },
+    { sessionType: "foreground" },
+  ]);
 });
 
 test("a lost reply rejects", async () => {

@@ -90,7 +90,7 @@ export default function Settings(): ReactNode {
       </Labelled>
       <Labelled label="Office">
         <Group>
-          <FactRow label="Signed in as" value={profile.displayName} />
+          <FactRow label="Signed in as" value={profile.displayName || profile.authorCode} />
           <FactRow label="Server" value={officeName(serverUrl)} />
           <FactRow label="Server version" value={profile.serverVersion} />
           <FactRow label="App version" value={Constants.expoConfig?.version ?? ""} />

@@ -37,14 +37,13 @@ export const link = savedValue<Link>("link", linkSchema, UNLINKED);
 /** Why the user is on Server Link or Sign-in again. */
 export const linkProblem$ = observable<string | null>(null);
 
-type Session = { account: Account; tokens: Tokens } | null;
 const session$ = observable<object | null>(null);
 /** An encoder cannot be stopped, so closing can outlast the sign-out. The next account waits for it. */
 let lastAccountClosed = Promise.resolve();
 
 /** Tracked, when called in `useValue`. */
 export function currentAccount(): Account | null {
-  return (session$.get() as Session)?.account ?? null;
+  return currentSession()?.account ?? null;
 }
 
 export function apiFor(tokens: Tokens): OfficeApi {
@@ -63,10 +62,10 @@ export async function resumeLink(newSignIn?: Tokens): Promise<void> {
     authorCode: pairing.profile.authorCode,
     api: {
       upload,
-      pair: async (signal) => keepPairing(account, await answered(pair(signal))),
+      pair: async (signal) => keepPairing(tokens, await answered(pair(signal))),
       getStatus: (...call) => answered(getStatus(...call)),
     },
-    onRefused: (reason?: string) => void leaveRefused(account, reason ?? "").catch(reportProblem),
+    onRefused: (reason) => void leaveRefused(account, reason).catch(reportProblem),
   });
   session$.set(ObservableHint.opaque({ account, tokens }));
 }
@@ -89,6 +88,10 @@ export function signOut(): Promise<void> {
   return leave({ ...SIGNED_OUT, step: "signIn" });
 }
 
+function currentSession(): { account: Account; tokens: Tokens } | null {
+  return session$.get() as ReturnType<typeof currentSession>;
+}
+
 async function answered<Answer>(request: Promise<Answer>): Promise<Answer> {
   const answer = await request;
   clearProblem("office");
@@ -96,9 +99,9 @@ async function answered<Answer>(request: Promise<Answer>): Promise<Answer> {
 }
 
 /** Each probe of the outbox thus reloads the templates and recipients too. */
-async function keepPairing(account: Account, pairing: PairReply): Promise<PairReply> {
+async function keepPairing(tokens: Tokens, pairing: PairReply): Promise<PairReply> {
   const stored = link.get().pairing;
-  if (account !== currentAccount()) return pairing;
+  if (tokens !== currentSession()?.tokens) return pairing;
   if (pairing.profile.authorCode !== stored?.profile.authorCode) throw signInRefused();
   if (JSON.stringify(pairing) !== JSON.stringify(stored))
     await link.change({ pairing }).catch(reportProblem);
@@ -106,7 +109,7 @@ async function keepPairing(account: Account, pairing: PairReply): Promise<PairRe
 }
 
 async function leave(changes: Partial<Link>): Promise<void> {
-  const session = session$.get() as Session;
+  const session = currentSession();
   if (!session) return;
   await link.change(changes);
   session$.set(null);
