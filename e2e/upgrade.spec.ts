@@ -93,6 +93,6 @@ test("all that version 1 stored in a browser opens whole, with no new sign-in", 
   await expect(page.getByRole("radio", { checked: true })).toHaveText([/Overwrite/, /High/]);
   await expect(page.getByRole("switch", { name: "Wi-Fi only" })).toBeChecked();
   await author.tab("Memos");
-  await author.tap(/^Memo 2027.*Done/);
+  await author.tap(/^Call the court.*Done/);
   await expect(author.field("Text")).toHaveValue("Call the court.");
 });

@@ -82,7 +82,7 @@ async function expectHistoryAndSettings(): Promise<void> {
   await until(() => expect(audioSystem.isSounding()).toBe(true));
   await goBack();
   await openTab("Memos");
-  await tap(/^Memo 2027.*Done/);
+  await tap(/^Call the court.*Done/);
   await until(() => screen.getByDisplayValue("Call the court."));
   await goBack();
   await openTab("Settings");
