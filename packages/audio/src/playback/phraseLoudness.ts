@@ -11,6 +11,7 @@ import { hasRhythm } from "../waveform/speech";
 export const TELLING_LENGTH = 1.5 * PEAKS_PER_SECOND;
 /** A shorter piece beside a join is part of a word, and has no level of its own. */
 const SHORTEST_PIECE = 0.3 * PEAKS_PER_SECOND;
+/** A smaller change of level at a join is the rise and fall of one sentence. */
 const JUMP = 5 * DECIBEL;
 /** A cough or a knock is this much louder than all else in its phrase, and no longer than this. */
 const OUTBURST = 7 * DECIBEL;

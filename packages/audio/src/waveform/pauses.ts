@@ -9,6 +9,8 @@ import { foundAround, soundsIn } from "./sounds";
 
 /** Noise hides a phrase's soft start, so the cursor stops this many peaks ahead of what was heard. */
 const LEAD_IN = 0.5 * PEAKS_PER_SECOND;
+/** The middle of a shorter pause may be the soft "f" or "th" that ends a word. */
+const SHORT = 0.38 * PEAKS_PER_SECOND;
 
 /** A silence between two phrases, or before the first or after the last. In samples. */
 export interface Pause extends Range {
@@ -38,11 +40,11 @@ export function pausesBetween(envelope: Envelope, from: number, to: number): Pau
   return pauses.filter((pause) => pause.to >= from && pause.from <= to);
 }
 
-/** In peaks. Where noise may hide a word in the pause, it moves to the quietest moment nearby. */
+/** In peaks. Where the pause may hide part of a word, it moves to the quietest moment nearby. */
 function boundIn(envelope: Envelope, from: number, to: number): number {
   const lead = Math.min(LEAD_IN, Math.floor((to - from) / 2));
   const isNoisy = shortestPauseIn(roomAt(envelope, Math.floor(to / BLOCK))) > SHORTEST_PAUSE;
-  const play = isNoisy ? Math.floor(lead / 2) : 0;
+  const play = isNoisy || to - from < SHORT ? Math.floor(lead / 2) : 0;
   const levels = envelope.levels(BYTE.band, to - lead - play, to - lead + play + 1);
   return to - lead - play + levels.indexOf(Math.min(...levels));
 }
