@@ -4,7 +4,7 @@ import type { Recording } from "../takes/recording";
 import { render, type EditedAudio } from "./render";
 
 /** The first window is short, so sound starts at once. Later ones double, so there are few seams. */
-const FIRST_WINDOW_SECONDS = 2;
+const FIRST_WINDOW_SECONDS = 1;
 const LONGEST_WINDOW_SECONDS = 16;
 const QUEUED_AHEAD_SECONDS = 6;
 

@@ -230,5 +230,5 @@ test("opening, editing and stepping read no audio, and playing reads only a wind
   await it.tap("stepPause", { direction: -1 });
   expect(audioRead()).toBe(0);
   await it.tap("play");
-  expect(audioRead()).toBe(2 * RATE);
+  expect(audioRead()).toBe(RATE);
 });

@@ -36,6 +36,7 @@ export function WavePicture({
     barsPath(of, viewport, range, Math.round(y * room), reach * room);
   const rule = (sample: number | null): string =>
     sample === null ? "" : `M${xOf(viewport, sample).toFixed(1)} 0v${height}`;
+  const pin = `h4l-3.5 5V${room}h-1V5l-3.5 -5z`;
   const rest =
     bars(envelope, { from: 0, to: focus.from }) +
     bars(envelope, { from: focus.to, to: envelope.length });
@@ -71,7 +72,7 @@ export function WavePicture({
       )}
       <Path d={rest} stroke={colors.wave} />
       <Path d={bars(envelope, focus)} stroke={ink} />
-      <Path d={joinsPath(envelope.joins, viewport, height)} fill={colors.notice} />
+      <Path d={joinsPath(envelope.corrections, viewport, pin)} fill={colors.notice} />
       <Path d={rule(marks.start) + rule(marks.end)} stroke={colors.accent} strokeWidth={1.5} />
       <Path d={rule(cursor)} stroke={take ? colors.error : colors.text} strokeWidth={2} />
     </Svg>

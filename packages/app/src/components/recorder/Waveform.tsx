@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { GestureDetector, useCompetingGestures } from "react-native-gesture-handler";
-import { Text as SvgText } from "react-native-svg";
+import { Path, Text as SvgText } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useRecorder, useRecorderView } from "../../hooks/useRecorder";
 import { counterTime } from "../../ui/format";
 import { useDrag, usePinch, sliderProps } from "./gestures";
 import { MarkGrip } from "./MarkGrip";
 import { WavePicture } from "./WavePicture";
-import { BAR_PITCH, ticksIn, xOf } from "./waveShapes";
+import { BAR_PITCH, joinsPath, ticksIn, xOf } from "./waveShapes";
 
 /** How far from the middle the cursor travels during a take, as a share of the width. */
 const TAKE_LEAD = 0.25;
@@ -87,6 +87,13 @@ function MovingWave({ width, height, samplesPerBar }: Omit<WaveformProps, "onZoo
           height={height}
           labelRoom={space.lg}
         >
+          {/* Where the author only paused and went on. The overview leaves these out. */}
+          <Path
+            d={joinsPath(view.envelope.joins, viewport, `v${height - space.lg}`)}
+            stroke={colors.wave}
+            strokeWidth={1}
+            strokeDasharray="2 4"
+          />
           {ticksIn(viewport, view.envelope.length, recorder.sampleRate).map((tick) => (
             <SvgText
               key={tick}

@@ -62,8 +62,8 @@ export function ticksIn(viewport: Viewport, length: number, sampleRate: number):
   return ticks;
 }
 
-/** A pin for each visible join. Those that would overlap are drawn once. */
-export function joinsPath(joins: number[], viewport: Viewport, height: number): string {
+/** Draws `shape` from the top of each visible join. Those that would overlap are drawn once. */
+export function joinsPath(joins: number[], viewport: Viewport, shape: string): string {
   const end = viewport.from + (viewport.width / BAR_PITCH) * viewport.samplesPerBar;
   let path = "";
   for (
@@ -71,7 +71,7 @@ export function joinsPath(joins: number[], viewport: Viewport, height: number): 
     join <= end;
     join = firstFrom(joins, join + 2 * viewport.samplesPerBar)
   ) {
-    path += `M${(xOf(viewport, join) - 4).toFixed(1)} 0h8l-3.5 5V${height}h-1V5z`;
+    path += `M${xOf(viewport, join).toFixed(1)} 0${shape}`;
   }
   return path;
 }
