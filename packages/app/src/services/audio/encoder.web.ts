@@ -2,7 +2,6 @@ import {
   BYTES_PER_SAMPLE,
   WAV_HEADER_BYTES,
   byteOffsetOf,
-  bytesOf,
   sampleRateOf,
   samplesIn,
 } from "@dictation/audio";
@@ -15,7 +14,7 @@ import {
   StreamTarget,
   getFirstEncodableAudioCodec,
 } from "mediabunny";
-import { disk, opfs } from "../storage/files.web";
+import { opfs } from "../storage/files.web";
 import { ask } from "../storage/opfsHandles";
 import type { EncodeAac } from "./contracts";
 
@@ -27,9 +26,10 @@ const WRITE_BYTES = 2 ** 20;
 
 /** Uses the browser's own encoder. Chromium on Linux has none for AAC, but has one for Opus. */
 export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codecs }) => {
-  const header = new Uint8Array(WAV_HEADER_BYTES);
-  await disk.read(wavPath, 0, header);
-  const sampleRate = sampleRateOf(header);
+  const wav = await opfs.file(wavPath);
+  const sampleRate = sampleRateOf(
+    new Uint8Array(await wav.slice(0, WAV_HEADER_BYTES).arrayBuffer()),
+  );
   const quality = new Quality({ bitrate });
   const codec = await getFirstEncodableAudioCodec(codecs, {
     numberOfChannels: 1,
@@ -54,9 +54,8 @@ export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codec
   output.addAudioTrack(source);
   try {
     await output.start();
-    const length = samplesIn(await disk.size(wavPath));
-    for (let from = 0; from < length; from += STEP_SECONDS * sampleRate) {
-      const sample = await stepAt(wavPath, from, sampleRate);
+    for (let from = 0; from < samplesIn(wav.size); from += STEP_SECONDS * sampleRate) {
+      const sample = await stepAt(wav, from, sampleRate);
       await source.add(sample).finally(() => sample.close());
     }
     await output.finalize();
@@ -68,17 +67,17 @@ export const encodeAac: EncodeAac = async ({ wavPath, outputPath, bitrate, codec
 };
 
 /** The sample takes its buffer over, so that closing it leaves no garbage. */
-async function stepAt(wavPath: string, from: number, sampleRate: number): Promise<AudioSample> {
-  const data = new Int16Array(STEP_SECONDS * sampleRate);
-  const byteCount = await disk.read(wavPath, byteOffsetOf(from), bytesOf(data));
+async function stepAt(wav: Blob, from: number, sampleRate: number): Promise<AudioSample> {
+  const to = from + STEP_SECONDS * sampleRate;
+  const data = await wav.slice(byteOffsetOf(from), byteOffsetOf(to)).arrayBuffer();
   return new AudioSample(
     new AudioData({
       data,
-      transfer: [data.buffer],
+      transfer: [data],
       format: "s16",
       sampleRate,
       numberOfChannels: 1,
-      numberOfFrames: byteCount / BYTES_PER_SAMPLE,
+      numberOfFrames: data.byteLength / BYTES_PER_SAMPLE,
       timestamp: (from / sampleRate) * 1e6,
     }),
   );
