@@ -11,7 +11,7 @@ const ROOM_PATIENCE_MS = 300;
 /** Open files that were refused room. Chromium doubles a file's share, so smaller ones may fit. */
 const cramped = new Set<string>();
 
-/** The worker hands each buffer back. With new ones, a long render piles up 100 MB of garbage. */
+/** Reads reuse one buffer. With a new one each, a long render piles up tens of megabytes. */
 let returnedBuffer: ArrayBuffer | null = null;
 
 function outgoingBytes(length: number): Uint8Array<ArrayBuffer> {
@@ -31,10 +31,10 @@ export const disk: Disk = {
     returnedBuffer = bytes.buffer;
     return bytes.length;
   },
-  async append(path, bytes) {
-    const copy = outgoingBytes(bytes.length);
-    copy.set(bytes);
-    returnedBuffer = await opfs.append(path, copy);
+  append(path, bytes) {
+    // A view would be posted with the whole of its buffer.
+    const copy = new Uint8Array(bytes);
+    return opfs.append(path, transfer(copy, [copy.buffer]));
   },
   async openToAppend(path) {
     await opfs.keepOpen(path);

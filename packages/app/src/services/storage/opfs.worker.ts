@@ -62,7 +62,7 @@ const opfs = {
       transfer(bytes.subarray(0, file.read(bytes, { at })), [bytes.buffer]),
     ),
 
-  async append(path: string, bytes: Bytes): Promise<ArrayBuffer> {
+  async append(path: string, bytes: Bytes): Promise<void> {
     let at: number | undefined;
     try {
       await withOpenFile(path, true, (file) => {
@@ -75,7 +75,6 @@ const opfs = {
       // This saves the edit list of a take that used up the quota.
       await writeByCopy(path, at, bytes).catch(() => Promise.reject(FULL));
     }
-    return transfer(bytes.buffer, [bytes.buffer]);
   },
 
   list: (path: string): Promise<string[]> =>
