@@ -20,7 +20,10 @@ import type { EncodeAac } from "./contracts";
 
 /** mediabunny's own WAV reader hands over 50 ms at a time, which takes over a third longer. */
 const STEP_SECONDS = 2;
-/** The muxer keeps a record of every packet, so the usual 20 ms take three times the memory. */
+/**
+ * The muxer keeps a record of every packet, so the usual 20 ms take three times the memory. This is
+ * Opus's longest single frame: Chromium joins frames for more, which fails on some sounds.
+ */
 const OPUS_PACKET_MICROSECONDS = 60_000;
 const WRITE_BYTES = 2 ** 20;
 
