@@ -157,7 +157,7 @@ test("a deleted recording comes back after a restart, and a swiped draft takes i
         await navigator.storage.getDirectory()
       ).getDirectoryHandle("accounts");
       const [account] = await Array.fromAsync(accounts.values());
-      return Array.fromAsync(account.keys());
+      return (await Array.fromAsync(account.keys())).filter((name) => name !== "index");
     });
   await author.tap("Back");
   await author.drag(author.button(/^Letter/), -150);

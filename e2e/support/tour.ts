@@ -89,6 +89,7 @@ export async function tour(author, look) {
   await author.speak(1.5);
   await author.tap("Send memo");
   await author.button(/^Memo/).waitFor();
+  await page.getByTestId("duration").filter({ hasText: "0:00.0" }).waitFor();
   await look("memos");
   await author.tab("Settings");
   await author.button("Sync now").waitFor();
