@@ -137,7 +137,7 @@ test("a sent letter shows the office's text, and its player never resumes by its
   ]) {
     await tap("Play");
     await pass(1000);
-    expect(audioSystem.isSounding()).toBe(true);
+    expect([audioSystem.isSounding(), system.staysAwake()]).toEqual([true, true]);
     for (const event of events) {
       event();
       await pass(500);

@@ -1,4 +1,5 @@
 import { useValue } from "@legendapp/state/react";
+import { useEffect } from "react";
 import type { Account } from "../state/session/account";
 import { foreground$ } from "../state/session/deviceState";
 import { launch$, type LaunchStage } from "../state/session/launch";
@@ -27,4 +28,9 @@ export function useOpenAccount(): Account | null {
 
 export function useIsForeground(): boolean {
   return useValue(foreground$);
+}
+
+/** Runs at once, since in the background a render may never come. */
+export function useOnForegroundChange(onChange: () => void): void {
+  useEffect(() => foreground$.onChange(onChange), [onChange]);
 }

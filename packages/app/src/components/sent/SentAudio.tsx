@@ -4,9 +4,10 @@ import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFileUri } from "../../hooks/useFileUri";
+import { useOnForegroundChange } from "../../hooks/useSession";
 import { skipPlayer, startPlayer, stopPlayer, watchPlayer } from "../../services/audio/filePlayer";
-import { foreground$ } from "../../state/session/deviceState";
 import { reportProblem } from "../../state/session/problems";
+import { Awake } from "../../ui/Awake";
 import { IconButton } from "../../ui/Button";
 import { Card, Line } from "../../ui/Layout";
 import { Meter } from "../../ui/Meter";
@@ -23,10 +24,11 @@ function Player({ uri, seconds }: { uri: string; seconds: number }): ReactNode {
   const player = useAudioPlayer({ uri }, { keepAudioSessionActive: true });
   const { playing, currentTime } = useAudioPlayerStatus(player);
   useEffect(() => watchPlayer(player), [player]);
-  useEffect(() => foreground$.onChange(() => stopPlayer(player)), [player]);
+  useOnForegroundChange(() => stopPlayer(player));
 
   return (
     <Card>
+      {playing && <Awake />}
       <Line>
         {playing ? (
           <IconButton label="Stop" icon="stop" color="accent" onPress={() => stopPlayer(player)} />

@@ -1,8 +1,8 @@
-import { useKeepAwake } from "expo-keep-awake";
 import type { PropsWithChildren, ReactNode } from "react";
 import { LinkedContext } from "../../hooks/useAccount";
 import { useMustStayAwake } from "../../hooks/useMustStayAwake";
 import { useLink, useOpenAccount } from "../../hooks/useSession";
+import { Awake } from "../../ui/Awake";
 
 /** Gives screens the open account, and takes them all away with it. */
 export function AccountFrame({ children }: PropsWithChildren): ReactNode {
@@ -19,9 +19,4 @@ export function AccountFrame({ children }: PropsWithChildren): ReactNode {
 
 function AwakeWhileBusy(): ReactNode {
   return useMustStayAwake() && <Awake />;
-}
-
-function Awake(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
