@@ -87,7 +87,7 @@ test("phrases said again, shorter and longer, and one cut, leave all of their ne
 
   await tap("Previous pause", "Previous pause", "Cut phrase", "Previous pause", "Previous pause");
   const longer = await sayAgain(4);
-  await see(/^Replaced 2.8 s with 4/);
+  await see(/^Replaced 2.[78] s with 4/);
   await tap("Jump to start", "Next pause");
   const shorter = await sayAgain(1);
 
@@ -158,6 +158,12 @@ test("push-to-talk keeps all up to the release, and nothing if that comes before
   await pass(1000, 10);
   expect(mic.isOn()).toBe(false);
   expectPieces(await listen(3), said);
+});
+
+test("holding Rewind ends a take as the finger lands", async () => {
+  await beginLetter(office);
+  const said = await dictate(1, () => hold("Rewind 5 seconds", 1000));
+  expect(said.length).toBeLessThan(1.3 * RATE);
 });
 
 test("a deleted recording comes back with Undo after a restart", async () => {

@@ -8,9 +8,9 @@ export function counterTime(samples: number, sampleRate: number): string {
   return `${minutesAndSeconds(Math.floor(tenths / 10))}.${tenths % 10}`;
 }
 
-/** "4.2 s", or from a minute on "8:12". */
+/** "4.2 s", or from a minute on "8:12". It rounds down, as the counter does. */
 export function spanText(samples: number, sampleRate: number): string {
-  const tenths = Math.max(1, Math.round((samples * 10) / sampleRate));
+  const tenths = Math.max(1, Math.floor((samples * 10) / sampleRate));
   return tenths < 600
     ? `${(tenths / 10).toFixed(1)} s`
     : minutesAndSeconds(Math.floor(tenths / 10));

@@ -41,6 +41,7 @@ export function Key({
         centered
         kind="caption"
         color={ink}
+        style={styles.caption}
       >
         {caption}
       </Txt>
@@ -70,5 +71,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors[ground],
   }),
+  // A browser cannot shrink a word, so there it may reach into the gap.
+  caption: { _web: { maxWidth: "none" } },
   row: { flexDirection: "row", alignItems: "center", gap: theme.space.xs },
 }));

@@ -45,7 +45,7 @@ export function KeyCard(): ReactNode {
           direction={-1}
           label="Rewind 5 seconds"
           caption="Rewind"
-          grow={1.1}
+          grow={1.15}
           icon="rewind-5"
         />
         <PlayKey />

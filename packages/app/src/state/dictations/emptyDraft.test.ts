@@ -32,3 +32,17 @@ test("the next draft has nothing of the last, but its recipient where the templa
   expect(isBlank(next, [note])).toBe(true);
   expect(isBlank({ ...next, updatedAt: new Date().toISOString() }, [note])).toBe(false);
 });
+
+test.each([
+  { durationMs: 1 },
+  { title: "Hart", titleTyped: true },
+  { instruction: "Urgent" },
+  { barcode: "004711" },
+  { fields: [{ label: "Client", value: "Hart" }] },
+  { attachments: [{}] },
+  { priority: true },
+  { recipientId: "nora" },
+])("a draft with %j is not discarded as blank", (detail) => {
+  const touched = { ...emptyDraft("id", "blank", "standard", new Date(0)), updatedAt: "later" };
+  expect([isBlank(touched, []), isBlank({ ...touched, ...detail }, [])]).toEqual([true, false]);
+});

@@ -173,5 +173,5 @@ export class Recordings {
 }
 
 function factsOf(recording: Recording): Pick<Dictation, "durationMs" | "recovered"> {
-  return { durationMs: durationMsOf(recording), recovered: recording.hasNews };
+  return { durationMs: durationMsOf(recording), recovered: recording.recoveredTo !== null };
 }
