@@ -12,7 +12,7 @@ const LEAST_BLANK_SECONDS = 2.5 * SLICE_SECONDS;
 
 export interface Gap {
   at: number;
-  /** `delayed` loses nothing: a starved browser plays silence in, and the tone then goes on. */
+  /** `delayed` is audio that was repeated, or that something was put in front of. */
   kind: "skipped" | "blank" | "delayed";
   seconds: number;
 }

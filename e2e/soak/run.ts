@@ -11,16 +11,18 @@ import { Author } from "../support/author";
 import { Device } from "../support/device";
 import { DECODE_RATE } from "../support/media";
 import { gapsIn } from "./gaps";
+import { playTapeInPage, tapeSeconds } from "./steadyTape";
 
 const BROWSERS = 4;
 const LOOK_EVERY_SECONDS = 10;
-/** For the taps, and for a microphone whose clock is not the computer's. */
+/** For the taps. */
 const LENGTH_SLACK_SECONDS = 1;
 
-/** Returns how long the take lasted by the clock. Throws as soon as the counter stands still. */
+/** Returns how long the take lasted on the tape. Throws as soon as the counter stands still. */
 async function dictate(author: Author, seconds: number): Promise<number> {
   await author.tap("Record");
   await author.until("cursor", 0.1);
+  const tapeAtStart = await tapeSeconds(author.page);
   const start = performance.now();
   const elapsed = (): number => (performance.now() - start) / 1000;
   for (let shown = 0; elapsed() < seconds;) {
@@ -29,7 +31,7 @@ async function dictate(author: Author, seconds: number): Promise<number> {
     shown = await author.seconds("cursor");
     if (shown === before) throw new Error(`The counter stopped at ${minutesAndSeconds(shown)}.`);
   }
-  const lasted = elapsed();
+  const lasted = (await tapeSeconds(author.page)) - tapeAtStart;
   await author.tap("Pause");
   await author.untilIdle();
   return lasted;
@@ -72,11 +74,7 @@ async function soak(
   for (const gap of gaps)
     say(`${Math.round(gap.seconds * 1000)} ms ${gap.kind} at ${minutesAndSeconds(gap.at)}`);
   for (const fault of faults) say(fault);
-  return (
-    length >= lasted - LENGTH_SLACK_SECONDS &&
-    gaps.every(({ kind }) => kind === "delayed") &&
-    faults.length === 0
-  );
+  return length >= lasted - LENGTH_SLACK_SECONDS && gaps.length === 0 && faults.length === 0;
 }
 
 const { values } = parseArgs({ options: { minutes: { type: "string", default: "30" } } });
@@ -92,12 +90,10 @@ try {
     const author = new Author(await Device.start());
     authors.push(author);
     await author.link();
+    await playTapeInPage(author.page);
     await author.beginDictation();
   }
-  console.log(`Recording ${minutes} min in ${authors.length} browsers. Leave the machine idle:`);
-  console.log(
-    "a starved Chromium drops audio before the app gets it, and that fails the soak too.",
-  );
+  console.log(`Recording ${minutes} min in ${authors.length} browsers.`);
   const results = await Promise.all(
     authors.map((author, index) => {
       const say = (line: string): void => console.log(`Browser ${index + 1}: ${line}`);
