@@ -16,8 +16,8 @@ const phoneServices = readdirSync(join(APP_ROOT, "../..", SERVICES), {
   recursive: true,
   encoding: "utf8",
 })
-  .filter((name, _, names) => names.includes(name.replace(".", ".web.")))
-  .map((name) => `/${SERVICES}/${name}`);
+  .filter((name) => name.includes(".web."))
+  .map((name) => `/${SERVICES}/${name.replace(".web.", ".")}`);
 
 describe.each(["ios", "android"])("the %s bundle", (platform) => {
   const output = mkdtempSync(join(tmpdir(), "dictation-export-"));
