@@ -1,27 +1,19 @@
 /** `npm run dev`: the stand-in office, with Metro behind it so that the app reloads as it is edited. */
 
 import { execSync, spawn } from "node:child_process";
-import { once } from "node:events";
-import { createServer, type AddressInfo, type Socket } from "node:net";
+import type { Socket } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { runCli, type DevServer } from "@dictation/office";
 import { createProxyServer } from "httpxy";
 import { EXPO_CLI, EXPO_ENV, MOBILE, ROOT } from "./expo";
+import { freePort } from "./freePort";
 import { publishBarcodeReader } from "./webBuild";
-
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, "localhost");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
 
 /** Resolves to its address. It lives exactly as long as this process. */
 async function startMetro(): Promise<string> {
   // Expo's dev server does not run on Node 20, so it runs on the Bun that installs the packages.
   const bun = execSync("npm run -s bun -- --print process.execPath", { cwd: ROOT });
-  const port = await freePort();
+  const port = await freePort("localhost");
   const metro = spawn(String(bun).trim(), [EXPO_CLI, "start", "--localhost", `--port=${port}`], {
     cwd: MOBILE,
     env: { ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: "1" },

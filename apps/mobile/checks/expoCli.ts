@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { EXPO_ENV } from "../../../scripts/expo";
 
 export const APP_ROOT = join(import.meta.dirname, "..");
 export const NODE_MODULES = join(APP_ROOT, "../../node_modules");
@@ -11,14 +12,7 @@ export async function runExpo(
   args: string[],
   cwd: string = APP_ROOT,
 ): Promise<string> {
-  const env = {
-    ...process.env,
-    NODE_ENV: "production" as const,
-    CI: "1",
-    EXPO_OFFLINE: "1",
-    EXPO_NO_TELEMETRY: "1",
-    DO_NOT_TRACK: "1",
-  };
+  const env = { ...EXPO_ENV, NODE_ENV: "production" as const, CI: "1" };
   const script = join(NODE_MODULES, "expo/bin", bin);
   const { stdout } = await promisify(execFile)(process.execPath, [script, ...args], { cwd, env });
   return stdout;

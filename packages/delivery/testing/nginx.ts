@@ -3,11 +3,12 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { type AddressInfo, connect, createServer } from "node:net";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { TestOffice } from "@dictation/office/testing/testOffice";
 import { onTestFinished, vi } from "vitest";
+import { freePort } from "../../../scripts/freePort";
 import { provideProgram } from "../../../scripts/programs";
 
 export interface Nginx {
@@ -19,7 +20,7 @@ export interface Nginx {
 export async function nginxFor(office: TestOffice): Promise<Nginx> {
   const program = provideProgram("nginx");
   const folder = await mkdtemp(join(tmpdir(), "test-nginx-"));
-  const port = await freePort();
+  const port = await freePort("127.0.0.1");
   await writeFile(join(folder, "tls.pem"), `${office.certPem}\n${office.keyPem}`);
   let running: ChildProcess | undefined;
 
@@ -52,12 +53,4 @@ function configuration(port: number, lines: string): string {
         ${lines}
       }
     }`;
-}
-
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }
