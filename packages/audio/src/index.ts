@@ -1,6 +1,6 @@
 export type * from "./devices";
 export { modeSchema, type Mode, type Range } from "./edit/editList";
-export { NO_MARKS, markedRange, type Marks } from "./edit/marks";
+export { NO_MARKS, hasMark, markedRange, type Marks } from "./edit/marks";
 export { inspectM4a } from "./formats/m4a";
 export * from "./formats/wav";
 export { renderWav } from "./playback/render";

@@ -7,6 +7,10 @@ export interface Marks {
 
 export const NO_MARKS: Marks = { start: null, end: null };
 
+export function hasMark({ start, end }: Marks): boolean {
+  return start !== null || end !== null;
+}
+
 /** A whole sample inside a recording of that length. */
 export function within(position: number, length: number): number {
   return Math.max(0, Math.min(length, Math.round(position)));
@@ -29,7 +33,7 @@ export function withMark({ start, end }: Marks, edge: keyof Marks, at: number): 
 }
 
 /** A start mark alone reaches to the end, and an end mark alone from the start. */
-export function markedRange({ start, end }: Marks, length: number): Range | null {
-  const range = { from: start ?? 0, to: end ?? length };
-  return (start ?? end) !== null && range.from < range.to ? range : null;
+export function markedRange(marks: Marks, length: number): Range | null {
+  const range = { from: marks.start ?? 0, to: marks.end ?? length };
+  return hasMark(marks) && range.from < range.to ? range : null;
 }

@@ -1,7 +1,7 @@
 /** Which phrase a tap means. A phrase runs from the bound in one pause to the bound in the next. */
 
 import type { Range } from "../edit/editList";
-import { markedRange } from "../edit/marks";
+import { hasMark, markedRange } from "../edit/marks";
 import type { Envelope } from "../waveform/envelope";
 import { PEAKS_PER_SECOND } from "../waveform/measure";
 import { pausesBetween, type Pause } from "../waveform/pauses";
@@ -16,7 +16,7 @@ const SEARCHES_SECONDS = [4, 12, REACH_SECONDS];
 
 /** What Say again and Cut act on. Marks that hold no range select nothing, not the phrase. */
 export function selectionOf({ marks, envelope, phrase }: RecorderView): Range | null {
-  return (marks.start ?? marks.end) === null ? phrase : markedRange(marks, envelope.length);
+  return hasMark(marks) ? markedRange(marks, envelope.length) : phrase;
 }
 
 /** Whether Record would replace the selection, and not go in at the cursor. */

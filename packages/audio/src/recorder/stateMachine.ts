@@ -1,5 +1,5 @@
 import type { Range } from "../edit/editList";
-import { tidyMarks, withMark } from "../edit/marks";
+import { hasMark, tidyMarks, withMark } from "../edit/marks";
 import type { Passage } from "../playback/playback";
 import { destinationOf, passageFor } from "./cursorTargets";
 import { removeRange, stepHistory } from "./edits";
@@ -146,7 +146,7 @@ export class StateMachine {
     const selection = selectionOf(this.view);
     const { marks, envelope } = this.view;
     if (!selection && envelope.length > 0)
-      this.context.warn((marks.start ?? marks.end) === null ? "needsMarks" : "emptyRange");
+      this.context.warn(hasMark(marks) ? "emptyRange" : "needsMarks");
     return selection;
   }
 

@@ -1,5 +1,6 @@
 /** The row above the key card. It keeps its height whatever it shows, so that nothing else moves. */
 
+import { hasMark } from "@dictation/audio";
 import type { Dictation } from "@dictation/delivery";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
@@ -26,7 +27,7 @@ export function MessageRow({ kind, problem, children }: MessageRowProps): ReactN
   const notice = useRecorderView(({ notice: it, mishaps }) =>
     it === "mishaps" ? mishapText(mishaps, recorder.sampleRate) : it && noticeText(it, kind),
   );
-  const hasMark = useRecorderView(({ marks }) => (marks.start ?? marks.end) !== null);
+  const isMarking = useRecorderView(({ marks }) => hasMark(marks));
   const [showsMore, setShowsMore] = useMore();
 
   function content(): ReactNode {
@@ -42,7 +43,7 @@ export function MessageRow({ kind, problem, children }: MessageRowProps): ReactN
     if (notice)
       return <Notice text={notice} onDismiss={() => recorder.send({ type: "dismissNotice" })} />;
     if (problem) return <Notice text={problem} onDismiss={dismissProblem} />;
-    return hasMark ? <MarkKeys /> : <LastEdit />;
+    return isMarking ? <MarkKeys /> : <LastEdit />;
   }
 
   return (
