@@ -15,7 +15,7 @@ export class LiveTake {
 
   private constructor(
     private readonly recording: Recording,
-    private readonly follower: TakeFollower,
+    readonly follower: TakeFollower,
     readonly placement: Placement,
   ) {
     this.room = recording.roomFor(placement);

@@ -160,8 +160,7 @@ class TakeOperation implements Operation {
     if (take.length - this.spaceCheckedAt < SPACE_CHECK_SECONDS * sampleRate) return null;
     this.spaceCheckedAt = take.length;
     if (await context.isNearlyFull()) return "storage";
-    // With the peaks on disk, recovering a long take scans only its last second.
-    void context.recording.peaks.save();
+    void take.follower.savePeaks();
     return null;
   }
 

@@ -5,11 +5,11 @@
 
 import { readWhole, type Disk } from "@dictation/storage";
 import type { Range } from "../edit/editList";
-import { BYTES_PER_PEAK, SILENT_PEAK } from "../waveform/measure";
+import { BYTE, BYTES_PER_PEAK, NO_VERDICT, SILENT_PEAK } from "../waveform/measure";
 import { appendFrom, type RecordingPlace } from "./takeFiles";
 
 /** Count it up when `measure` changes, and all takes are scanned again. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 export class Peaks {
   count: number;
@@ -29,7 +29,9 @@ export class Peaks {
 
   static async load({ disk, folder }: RecordingPlace): Promise<Peaks> {
     const path = `${folder}/peaks-${CACHE_VERSION}`;
-    return new Peaks(disk, path, await readWhole(disk, path));
+    const peaks = new Peaks(disk, path, await readWhole(disk, path));
+    if (peaks.count === 0) await peaks.takeOver(`${folder}/peaks-2`);
+    return peaks;
   }
 
   at(index: number, byte: number = 0): number {
@@ -43,6 +45,15 @@ export class Peaks {
     const step = stride * BYTES_PER_PEAK;
     for (let i = range.from, at = first * BYTES_PER_PEAK + byte; i < end; i++, at += step)
       target[i] = bytes[at]!;
+  }
+
+  between(from: number, to: number): Uint8Array {
+    return this.bytes.subarray(from * BYTES_PER_PEAK, to * BYTES_PER_PEAK);
+  }
+
+  /** Sets one byte of peaks that have not been saved yet. */
+  fill(byte: number, value: number, from: number, to: number): void {
+    for (let index = from; index < to; index++) this.bytes[index * BYTES_PER_PEAK + byte] = value;
   }
 
   add(measured: Uint8Array): void {
@@ -65,15 +76,27 @@ export class Peaks {
   }
 
   /** Never rejects: what does not reach the file is scanned again at the next opening. */
-  save(): Promise<void> {
-    return (this.saving ??= this.write()
+  save(until: number = Infinity): Promise<void> {
+    return (this.saving ??= this.write(until)
       .catch(() => void (this.isFileStale = true))
       .finally(() => (this.saving = null)));
   }
 
-  private async write(): Promise<void> {
+  /** That cache lacks only the verdicts, so its takes need no second scan. */
+  private async takeOver(path: string): Promise<void> {
+    const levels = await readWhole(this.disk, path);
+    if (levels.length === 0 || levels.includes(0)) return;
+    const count = Math.floor(levels.length / BYTE.verdict);
+    const bytes = new Uint8Array(count * BYTES_PER_PEAK).fill(NO_VERDICT);
+    for (let i = 0; i < count * BYTE.verdict; i++) bytes[i + ((i / BYTE.verdict) | 0)] = levels[i]!;
+    this.add(bytes);
+    await this.save();
+    await Promise.allSettled([this.disk.remove(path)]);
+  }
+
+  private async write(until: number): Promise<void> {
     if (this.isFileStale) await this.disk.remove(this.path);
     this.isFileStale = false;
-    await appendFrom(this.disk, this.path, 0, this.bytes.subarray(0, this.count * BYTES_PER_PEAK));
+    await appendFrom(this.disk, this.path, 0, this.between(0, Math.min(until, this.count)));
   }
 }

@@ -102,7 +102,7 @@ export class Recording {
 
   async beginTake(pending: Placement): Promise<TakeFollower> {
     await this.save({ ...this.saved, ...NOTHING_TO_TELL, pending });
-    return new TakeFollower(this.place, this.peaks, this.saved.nextTake);
+    return new TakeFollower(this.place, this.peaks, this.saved.nextTake, true);
   }
 
   /** If the save fails, the take is placed all the same: its note on disk leads to the same list. */

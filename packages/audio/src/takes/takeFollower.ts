@@ -1,4 +1,5 @@
 import { WAV_HEADER_BYTES, byteOffsetOf, bytesOf, sampleRateOf, wavHeader } from "../formats/wav";
+import { Listener } from "../listener/listener";
 import { LEAD_PEAKS, PEAKS_PER_SECOND, SILENT_PEAK, measure } from "../waveform/measure";
 import type { Peaks } from "./peaks";
 import { createResampler, type Resampler } from "./resample";
@@ -15,6 +16,7 @@ export class TakeFollower {
   length = 0;
 
   private resampler: Resampler | null = null;
+  private listener: Listener | null = null;
   private headerRead = false;
   private readonly samplesPerPeak: number;
 
@@ -22,6 +24,7 @@ export class TakeFollower {
     readonly place: RecordingPlace,
     private readonly peaks: Peaks,
     readonly captured: number,
+    private readonly isLive: boolean = false,
   ) {
     this.take = captured;
     this.samplesPerPeak = place.sampleRate / PEAKS_PER_SECOND;
@@ -44,6 +47,7 @@ export class TakeFollower {
       ? await this.convert(this.resampler, captured, complete)
       : captured;
     await this.scanTo(complete ? onDisk : onDisk - (onDisk % this.samplesPerPeak));
+    if (complete) this.listener?.judge();
     return captured;
   }
 
@@ -52,6 +56,11 @@ export class TakeFollower {
     let end = this.peaksEnd;
     while (end > this.take && this.peaks.at(end - 1) === SILENT_PEAK) end--;
     return Math.min(this.length, (end - this.take) * this.samplesPerPeak);
+  }
+
+  /** With its peaks on disk, recovering a long take scans only its last seconds. */
+  savePeaks(): Promise<void> {
+    return this.peaks.save(this.listener?.settled ?? this.take);
   }
 
   private async readHeader(): Promise<void> {
@@ -103,6 +112,8 @@ export class TakeFollower {
       await readTake(this.place, this.take, this.length - lead, samples);
       this.peaks.endAt(this.peaksEnd);
       this.peaks.add(measure(samples, lead, sampleRate));
+      if (this.isLive) this.listener ??= new Listener(this.peaks, this.take, this.samplesPerPeak);
+      this.listener?.hear(samples, this.peaksEnd - lead / this.samplesPerPeak);
       this.length += samples.length - lead;
     }
   }

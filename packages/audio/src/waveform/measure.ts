@@ -1,4 +1,4 @@
-/** Turns samples into peaks: four levels for every 10 ms, a byte each, on one logarithmic scale. */
+/** Turns samples into peaks: five bytes for every 10 ms. Four are levels, on one logarithmic scale. */
 
 import { filteredAmplitudes } from "./filters";
 
@@ -16,8 +16,10 @@ export const BYTE = {
   step: 2,
   /** The mean power as a loudness meter weighs it. */
   weighted: 3,
+  /** How sure the listener is that the author speaks. */
+  verdict: 4,
 } as const;
-export const BYTES_PER_PEAK = 4;
+export const BYTES_PER_PEAK = 5;
 /**
  * How many peaks' worth of earlier samples `measure` is given, where the take has them: the rest of
  * a step, and before that enough for the filters to forget where they began.
@@ -27,6 +29,7 @@ export const LEAD_PEAKS = 2 * PEAKS_PER_STEP;
 /** Stands for exact zeros. No byte of a peak is ever 0, so a zeroed cache is known by sight. */
 export const SILENT_PEAK = 1;
 export const LOUDEST_PEAK = 255;
+export const NO_VERDICT = 255;
 /** One decibel, as a difference between levels. */
 export const DECIBEL = (LOUDEST_PEAK - SILENT_PEAK) / (20 * Math.log10(32_768));
 
@@ -46,11 +49,12 @@ export function measure(samples: Int16Array, lead: number, sampleRate: number): 
     peaks[at + BYTE.band] = levelOf(band[index]!);
     peaks[at + BYTE.step] = levelOf(step[step.length >> 1]!);
     peaks[at + BYTE.weighted] = levelOf(weighted[index]!);
+    peaks[at + BYTE.verdict] = NO_VERDICT;
   }
   return peaks;
 }
 
-function levelOf(amplitude: number): number {
+export function levelOf(amplitude: number): number {
   if (amplitude < 0.5) return SILENT_PEAK;
   const level = SILENT_PEAK + Math.max(1, Math.round(20 * Math.log10(amplitude) * DECIBEL));
   return Math.min(LOUDEST_PEAK, level);

@@ -1,16 +1,24 @@
-/** Finds the pauses between phrases in the stored peaks. No audio is read. */
+/** Finds the pauses between phrases in the listener's stored verdicts. No audio is read. */
 
 import type { Range } from "../edit/editList";
-import type { Envelope } from "./envelope";
-import { BYTE, PEAKS_PER_SECOND } from "./measure";
-import { BLOCK, roomAt } from "./room";
-import { SHORTEST_PAUSE, shortestPauseIn } from "./runs";
-import { foundAround, soundsIn } from "./sounds";
+import { remembered, type Envelope } from "./envelope";
+import { PEAKS_PER_SECOND, PEAKS_PER_STEP } from "./measure";
+import { BLOCK } from "./room";
+import { SHORTEST_PAUSE } from "./runs";
+import { edgeNear, foundAround } from "./sounds";
+import { verdictAt, verdictOn, verdictsIn } from "./verdicts";
 
 /** Noise hides a phrase's soft start, so the cursor stops this many peaks ahead of what was heard. */
 const LEAD_IN = 0.5 * PEAKS_PER_SECOND;
-/** The middle of a shorter pause may be the soft "f" or "th" that ends a word. */
-const SHORT = 0.38 * PEAKS_PER_SECOND;
+/** How far from there a bound may lie, to be in a safer place. */
+const FURTHEST_MOVE = 2 * PEAKS_PER_SECOND;
+
+const SURELY_SPEECH = verdictAt(2.5);
+const MAYBE_SPEECH = verdictAt(1.5);
+/** Doubt parts no phrase: a missed pause costs a few words said again, and a parted word is lost. */
+const SURELY_PAUSE = verdictAt(-1.5);
+/** From here down, one place in a pause is as safe as another. */
+const BEYOND_DOUBT = verdictAt(-4);
 
 /** A silence between two phrases, or before the first or after the last. In samples. */
 export interface Pause extends Range {
@@ -25,7 +33,7 @@ export interface Pause extends Range {
 export function pausesBetween(envelope: Envelope, from: number, to: number): Pause[] {
   const { samplesPerPeak, length, peakCount } = envelope;
   const range = { from: from / samplesPerPeak, to: to / samplesPerPeak };
-  const { found, searched } = foundAround(envelope, range, soundsIn);
+  const { found, searched } = foundAround(envelope, range, speechIn);
   const inSamples = (peak: number): number => Math.min(length, peak * samplesPerPeak);
 
   const pauses: Pause[] = [];
@@ -35,16 +43,48 @@ export function pausesBetween(envelope: Envelope, from: number, to: number): Pau
     // With nothing on either side of it, it is no pause.
     if (end - start < SHORTEST_PAUSE || end - start === peakCount) continue;
     const bound = start === 0 ? 0 : end === peakCount ? end : boundIn(envelope, start, end);
-    pauses.push({ from: inSamples(start), to: inSamples(end), bound: inSamples(bound) });
+    if (bound !== null)
+      pauses.push({ from: inSamples(start), to: inSamples(end), bound: inSamples(bound) });
   }
   return pauses.filter((pause) => pause.to >= from && pause.from <= to);
 }
 
-/** In peaks. Where the pause may hide part of a word, it moves to the quietest moment nearby. */
-function boundIn(envelope: Envelope, from: number, to: number): number {
-  const lead = Math.min(LEAD_IN, Math.floor((to - from) / 2));
-  const isNoisy = shortestPauseIn(roomAt(envelope, Math.floor(to / BLOCK))) > SHORTEST_PAUSE;
-  const play = isNoisy || to - from < SHORT ? Math.floor(lead / 2) : 0;
-  const levels = envelope.levels(BYTE.band, to - lead - play, to - lead + play + 1);
-  return to - lead - play + levels.indexOf(Math.min(...levels));
+/** Where the author speaks, in peaks. What crosses the block's edge is cut off there. */
+const speechIn = remembered((envelope, block): Range[] => {
+  const verdicts = verdictsIn(envelope, block);
+  const isBlockEdge = (step: number): boolean => step % verdicts.length === 0;
+  const edgeAt = (step: number, direction: 1 | -1): number => {
+    const peak = block * BLOCK + step * PEAKS_PER_STEP;
+    // After an edit, a take's steps lie across the recording's.
+    return isBlockEdge(step) ? peak : edgeNear(envelope, peak, direction, 2 * PEAKS_PER_STEP + 1);
+  };
+  const speech: Range[] = [];
+  for (let step = 0; step < verdicts.length; step++) {
+    if (verdicts[step]! < MAYBE_SPEECH) continue;
+    const first = step;
+    let isSure = false;
+    for (; verdicts[step]! >= MAYBE_SPEECH; step++) isSure ||= verdicts[step]! >= SURELY_SPEECH;
+    if (!isSure && !isBlockEdge(first) && !isBlockEdge(step)) continue;
+    const to = Math.min(envelope.peakCount, edgeAt(step, -1));
+    speech.push({ from: Math.min(to - 1, edgeAt(first, 1)), to });
+  }
+  return speech;
+});
+
+/** In peaks: of the safest places, the nearest to the usual one. None if it may all be soft speech. */
+function boundIn(envelope: Envelope, from: number, to: number): number | null {
+  const { samplesPerPeak } = envelope;
+  const usual = to - Math.min(LEAD_IN, Math.floor((to - from) / 2));
+  let bound = usual;
+  let safest = Infinity;
+  for (let away = 0; away < FURTHEST_MOVE && safest > BEYOND_DOUBT; away += PEAKS_PER_STEP) {
+    for (const at of [usual - away, usual + away]) {
+      const verdict = at > from && at < to ? verdictOn(envelope, at) : Infinity;
+      if (verdict < safest) [bound, safest] = [at, verdict];
+    }
+  }
+  if (safest <= SURELY_PAUSE) return bound;
+  // No word goes on across a join.
+  const [join] = envelope.joinsBetween(from * samplesPerPeak, to * samplesPerPeak);
+  return join === undefined ? null : Math.round(join / samplesPerPeak);
 }

@@ -1,4 +1,4 @@
-/** Finds what lies between the pauses, block by block. Lengths here are counted in peaks. */
+/** Finds the sounds that stand out from the room, block by block. Lengths here are counted in peaks. */
 
 import type { Range } from "../edit/editList";
 import { remembered, type Envelope } from "./envelope";
@@ -93,12 +93,17 @@ function holdsSyllable(envelope: Envelope, { from, to }: Range, room: Room): boo
   return false;
 }
 
-/** The exact peak at which the level rises (1) or falls (-1) the most, within half a step. */
-function edgeNear(envelope: Envelope, near: number, direction: 1 | -1): number {
-  const first = near - Math.ceil(PEAKS_PER_STEP / 2);
-  const levels = envelope.levels(BYTE.band, first, first + PEAKS_PER_STEP + 1);
+/** The exact peak at which the level rises (1) or falls (-1) the most, among the `span` nearest. */
+export function edgeNear(
+  envelope: Envelope,
+  near: number,
+  direction: 1 | -1,
+  span: number = PEAKS_PER_STEP,
+): number {
+  const first = near - Math.ceil(span / 2);
+  const levels = envelope.levels(BYTE.band, first, first + span + 1);
   let edge = near;
-  for (let i = 1, steepest = 0; i <= PEAKS_PER_STEP; i++) {
+  for (let i = 1, steepest = 0; i <= span; i++) {
     const change = (levels[i]! - levels[i - 1]!) * direction;
     if (change > steepest) edge = first + i;
     steepest = Math.max(steepest, change);

@@ -1,0 +1,46 @@
+/** How sure it is that the author speaks, going by the listener and by the levels. */
+
+import { remembered, type Envelope } from "./envelope";
+import { BYTE, DECIBEL, NO_VERDICT, PEAKS_PER_STEP } from "./measure";
+import { BLOCK, levelsIn, roomAt } from "./room";
+import { SHORTEST_PAUSE, shortestPauseIn } from "./runs";
+import { foundAround, soundsIn } from "./sounds";
+
+const EVEN = 128;
+const PER_LOG_ODDS = 16;
+/** In a quiet room, silence and a sound as loud as the voice each weigh this much, whatever the sound is. */
+const VOTE = 5 * PER_LOG_ODDS;
+const AS_LOUD = 3 * DECIBEL;
+
+/** The byte for these log odds that the author speaks. */
+export function verdictAt(odds: number): number {
+  return Math.max(1, Math.min(NO_VERDICT - 1, Math.round(EVEN + PER_LOG_ODDS * odds)));
+}
+
+/**
+ * One for each step of a block. Only a live take is listened to, since no opening may wait for that.
+ * In audio that was scanned later, every sound that stands out from the room counts as the author's.
+ */
+export const verdictsIn = remembered((envelope, block): Uint8ClampedArray => {
+  const first = block * BLOCK + (PEAKS_PER_STEP >> 1);
+  const heard = envelope.levels(BYTE.verdict, first, first + BLOCK, PEAKS_PER_STEP);
+  const verdicts = new Uint8ClampedArray(heard.buffer);
+  const room = roomAt(envelope, block);
+  const vote = shortestPauseIn(room) === SHORTEST_PAUSE ? VOTE : 0;
+  const loud = room.voice - AS_LOUD;
+  const { steps } = levelsIn(envelope, block);
+  const sounds = foundAround(envelope, { from: first, to: first }, soundsIn).found;
+  for (let i = 0, at = first, next = 0; at < envelope.peakCount && i < heard.length; i++) {
+    while (next < sounds.length && sounds[next]!.to <= at) next++;
+    const isSound = next < sounds.length && sounds[next]!.from <= at;
+    if (!isSound) verdicts[i] = heard[i] === NO_VERDICT ? 0 : heard[i]! - vote;
+    else if (steps[i]! > loud) verdicts[i] = heard[i]! + vote;
+    at += PEAKS_PER_STEP;
+  }
+  return verdicts;
+});
+
+export function verdictOn(envelope: Envelope, peak: number): number {
+  const step = Math.floor((peak % BLOCK) / PEAKS_PER_STEP);
+  return verdictsIn(envelope, Math.floor(peak / BLOCK))[step]!;
+}
