@@ -1,6 +1,6 @@
 /** A small recurrent network that tells the author's speech from all else. docs/sound.md says how it is trained. */
 
-import weights from "./weights.json";
+import weights from "./weights.json" with { type: "json" };
 
 /** Weights and inputs are whole numbers over this, because without a JIT every fraction costs an allocation. */
 const UNITY = 512;
