@@ -10,12 +10,12 @@ import {
   type RecordingPlace,
 } from "@dictation/audio";
 import type { Dictation } from "@dictation/delivery";
-import { AUDIO_FORMATS, LIMITS } from "@dictation/protocol";
+import { AUDIO_FORMATS, LIMITS, messageOf } from "@dictation/protocol";
 import type { Disk } from "@dictation/storage";
 import { observable } from "@legendapp/state";
 import AsyncLock from "async-lock";
 import type { Dictations } from "../dictations/dictations";
-import { reportOutcome, reportProblem } from "../session/problems";
+import { clearProblem, reportOutcome, reportProblem } from "../session/problems";
 import type { SavedSettings } from "../session/settings";
 
 export interface RecordingDevices extends Pick<
@@ -62,7 +62,10 @@ export class Recordings {
   }
 
   async recover(draftIds: string[]): Promise<void> {
-    for (const id of draftIds) await this.withDraft(id).catch(reportProblem);
+    for (const id of draftIds)
+      await this.withDraft(id).catch((error: unknown) =>
+        reportProblem(`A draft could not be opened. ${messageOf(error)}`, `task open ${id}`),
+      );
   }
 
   onceClosed<Result>(id: string, job: () => Promise<Result>): Promise<Result> {
@@ -100,6 +103,7 @@ export class Recordings {
           ),
         onStorageLow: () => void this.makeRoom(LOW_STORAGE_BYTES).catch(reportProblem),
       });
+      clearProblem(`task open ${id}`);
       recorder.subscribe(() => {
         const { phase, take, listening } = recorder.view;
         this.takeRunning$.set(phase === "starting" || take !== null);
