@@ -14,17 +14,21 @@ function lowPassed(samples: Int16Array, hertz: number): Int16Array {
 
 const hiss = (length: number): Int16Array => noise(length, seededRandom(3), 30_000);
 
+/** Each begins that many seconds into the same talk. */
+function talkers(length: number, starts: number[]): Int16Array {
+  const talk = joined(...[0, 1, 2, 3, 4, 5].map((index) => phrase(index, -35))).reverse();
+  const talker = (start: number): Int16Array =>
+    new Int16Array(length).map((_, i) => talk[(i + start * SPEECH_RATE) % talk.length]!);
+  return starts.map(talker).reduce((crowd, one) => mixed(crowd, one));
+}
+
 const ROOMS = {
   hiss,
   fan: (length: number) => lowPassed(hiss(length), 500),
   hum: (length: number) => tone(length, 50, SPEECH_RATE),
   car: (length: number) => lowPassed(lowPassed(lowPassed(hiss(length), 90), 90), 90),
-  voices(length: number): Int16Array {
-    const talk = joined(...[0, 1, 2, 3, 4, 5].map((index) => phrase(index, -35))).reverse();
-    const talker = (start: number): Int16Array =>
-      new Int16Array(length).map((_, i) => talk[(i + start * SPEECH_RATE) % talk.length]!);
-    return [0, 3, 7, 12, 17].map(talker).reduce((crowd, one) => mixed(crowd, one));
-  },
+  neighbour: (length: number) => talkers(length, [5]),
+  voices: (length: number) => talkers(length, [0, 3, 7, 12, 17]),
 };
 
 export function inRoom(samples: Int16Array, room: keyof typeof ROOMS, lufs: number): Int16Array {

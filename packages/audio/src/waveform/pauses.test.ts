@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { burst, inRoom, recordingOf } from "../../testing/rooms";
 import { joined, noise, seededRandom, tone } from "../../testing/signals";
-import { LACKS_SPEECH, SPEECH_RATE as RATE, letter, mixed } from "../../testing/speech";
+import { LACKS_SPEECH, SPEECH_RATE as RATE, letter, mixed, phrase } from "../../testing/speech";
 import { pausesBetween } from "./pauses";
 
 const envelopeOf = async (samples) => (await recordingOf(samples)).audio().envelope;
@@ -94,14 +94,37 @@ describe.skipIf(LACKS_SPEECH)("human speech", () => {
     await expectPhrases(inRoom(samples, room, -28 - below), phrases);
   });
 
-  test("keeps nine in ten of its gaps among other voices that are 10 dB softer", async () => {
-    const { samples, phrases } = letter(Array(31).fill(-28));
-    const stops = await stopsIn(inRoom(samples, "voices", -38));
-    const found = phrases
-      .slice(1)
-      .filter(({ from }, i) => stops.some((stop) => stop >= phrases[i].to && stop <= from));
-    expect(found.length).toBeGreaterThanOrEqual(27);
-    expect(stops.length).toBeLessThan(1.25 * phrases.length);
+  test.each(["voices", "neighbour"])(
+    "keeps nine in ten of its gaps, and is parted nowhere else, beside %s 10 dB softer",
+    async (room) => {
+      const { samples, phrases } = letter(Array(31).fill(-28));
+      const stops = await stopsIn(inRoom(samples, room, -38));
+      const found = phrases
+        .slice(1)
+        .filter(({ from }, i) => stops.some((stop) => stop >= phrases[i].to && stop <= from));
+      expect(found.length).toBeGreaterThanOrEqual(27);
+      expect(stops.filter((at) => phrases.some(({ from, to }) => at > from && at < to))).toEqual(
+        [],
+      );
+    },
+  );
+
+  test("has one pause for a long think among other voices", async () => {
+    const { samples } = letter([-28, -28]);
+    const stops = await stopsIn(
+      inRoom(joined(samples, new Int16Array(40 * RATE), samples), "voices", -40),
+    );
+    expect(stops).toHaveLength(5);
+  });
+
+  test("has its bound beside a soft sound in the middle of a short pause, not in it", async () => {
+    const [before, soft] = [phrase(0, -25), noise(0.16 * RATE, seededRandom(6), 80)];
+    const hush = new Int16Array(0.2 * RATE);
+    const stops = await stopsIn(
+      inRoom(joined(before, hush, soft, hush, phrase(1, -25)), "hiss", -75),
+    );
+    const fromMiddle = stops.map((at) => Math.abs((at - before.length) / RATE - 0.28));
+    expect(fromMiddle.map((seconds) => seconds > 0.08 && seconds < 0.28)).toEqual([true]);
   });
 
   test("has the same phrases from a microphone with a large offset", async () => {

@@ -1,24 +1,16 @@
 /** Finds the pauses between phrases in the listener's stored verdicts. No audio is read. */
 
 import type { Range } from "../edit/editList";
+import { boundIn } from "./bounds";
 import { remembered, type Envelope } from "./envelope";
-import { PEAKS_PER_SECOND, PEAKS_PER_STEP } from "./measure";
+import { PEAKS_PER_STEP } from "./measure";
 import { BLOCK } from "./room";
 import { SHORTEST_PAUSE } from "./runs";
 import { edgeNear, foundAround } from "./sounds";
-import { verdictAt, verdictOn, verdictsIn } from "./verdicts";
-
-/** Noise hides a phrase's soft start, so the cursor stops this many peaks ahead of what was heard. */
-const LEAD_IN = 0.5 * PEAKS_PER_SECOND;
-/** How far from there a bound may lie, to be in a safer place. */
-const FURTHEST_MOVE = 2 * PEAKS_PER_SECOND;
+import { verdictAt, verdictsIn } from "./verdicts";
 
 const SURELY_SPEECH = verdictAt(2.5);
 const MAYBE_SPEECH = verdictAt(1.5);
-/** Doubt parts no phrase: a missed pause costs a few words said again, and a parted word is lost. */
-const SURELY_PAUSE = verdictAt(-1.5);
-/** From here down, one place in a pause is as safe as another. */
-const BEYOND_DOUBT = verdictAt(-4);
 
 /** A silence between two phrases, or before the first or after the last. In samples. */
 export interface Pause extends Range {
@@ -70,21 +62,3 @@ const speechIn = remembered((envelope, block): Range[] => {
   }
   return speech;
 });
-
-/** In peaks: of the safest places, the nearest to the usual one. None if it may all be soft speech. */
-function boundIn(envelope: Envelope, from: number, to: number): number | null {
-  const { samplesPerPeak } = envelope;
-  const usual = to - Math.min(LEAD_IN, Math.floor((to - from) / 2));
-  let bound = usual;
-  let safest = Infinity;
-  for (let away = 0; away < FURTHEST_MOVE && safest > BEYOND_DOUBT; away += PEAKS_PER_STEP) {
-    for (const at of [usual - away, usual + away]) {
-      const verdict = at > from && at < to ? verdictOn(envelope, at) : Infinity;
-      if (verdict < safest) [bound, safest] = [at, verdict];
-    }
-  }
-  if (safest <= SURELY_PAUSE) return bound;
-  // No word goes on across a join.
-  const [join] = envelope.joinsBetween(from * samplesPerPeak, to * samplesPerPeak);
-  return join === undefined ? null : Math.round(join / samplesPerPeak);
-}

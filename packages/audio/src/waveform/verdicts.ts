@@ -23,18 +23,19 @@ export function verdictAt(odds: number): number {
  */
 export const verdictsIn = remembered((envelope, block): Uint8ClampedArray => {
   const first = block * BLOCK + (PEAKS_PER_STEP >> 1);
-  const heard = envelope.levels(BYTE.verdict, first, first + BLOCK, PEAKS_PER_STEP);
-  const verdicts = new Uint8ClampedArray(heard.buffer);
+  const verdicts = new Uint8ClampedArray(
+    envelope.levels(BYTE.verdict, first, first + BLOCK, PEAKS_PER_STEP),
+  );
   const room = roomAt(envelope, block);
   const vote = shortestPauseIn(room) === SHORTEST_PAUSE ? VOTE : 0;
   const loud = room.voice - AS_LOUD;
   const { steps } = levelsIn(envelope, block);
   const sounds = foundAround(envelope, { from: first, to: first }, soundsIn).found;
-  for (let i = 0, at = first, next = 0; at < envelope.peakCount && i < heard.length; i++) {
+  for (let i = 0, at = first, next = 0; at < envelope.peakCount && i < verdicts.length; i++) {
     while (next < sounds.length && sounds[next]!.to <= at) next++;
     const isSound = next < sounds.length && sounds[next]!.from <= at;
-    if (!isSound) verdicts[i] = heard[i] === NO_VERDICT ? 0 : heard[i]! - vote;
-    else if (steps[i]! > loud) verdicts[i] = heard[i]! + vote;
+    if (!isSound) verdicts[i] = verdicts[i] === NO_VERDICT ? 0 : verdicts[i]! - vote;
+    else if (steps[i]! > loud) verdicts[i]! += vote;
     at += PEAKS_PER_STEP;
   }
   return verdicts;
