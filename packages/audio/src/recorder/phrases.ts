@@ -12,7 +12,7 @@ export const REACTION_SECONDS = 0.4;
 /** With no pause this near, there is no telling where a phrase ends. */
 export const REACH_SECONDS = 30;
 /** Most phrases are short, so the search begins close by. */
-const SEARCHES_SECONDS = [4, 12, REACH_SECONDS];
+const SEARCHES_SECONDS = [1, 2, 4, 8, 16, REACH_SECONDS];
 
 /** What Say again and Cut act on. Marks that hold no range select nothing, not the phrase. */
 export function selectionOf({ marks, envelope, phrase }: RecorderView): Range | null {

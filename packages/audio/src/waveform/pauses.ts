@@ -34,11 +34,12 @@ export function pausesBetween(envelope: Envelope, from: number, to: number): Pau
     const end = found[i]?.from ?? searched.to;
     // With nothing on either side of it, it is no pause.
     if (end - start < SHORTEST_PAUSE || end - start === peakCount) continue;
+    if (inSamples(end) < from || inSamples(start) > to) continue;
     const bound = start === 0 ? 0 : end === peakCount ? end : boundIn(envelope, start, end);
     if (bound !== null)
       pauses.push({ from: inSamples(start), to: inSamples(end), bound: inSamples(bound) });
   }
-  return pauses.filter((pause) => pause.to >= from && pause.from <= to);
+  return pauses;
 }
 
 /** Where the author speaks, in peaks. What crosses the block's edge is cut off there. */
@@ -56,6 +57,7 @@ const speechIn = remembered((envelope, block): Range[] => {
     const first = step;
     let isSure = false;
     for (; verdicts[step]! >= MAYBE_SPEECH; step++) isSure ||= verdicts[step]! >= SURELY_SPEECH;
+    // Its sure part may lie in the next block.
     if (!isSure && !isBlockEdge(first) && !isBlockEdge(step)) continue;
     const to = Math.min(envelope.peakCount, edgeAt(step, -1));
     speech.push({ from: Math.min(to - 1, edgeAt(first, 1)), to });

@@ -28,15 +28,16 @@ export const verdictsIn = remembered((envelope, block): Uint8ClampedArray => {
   );
   const room = roomAt(envelope, block);
   const vote = shortestPauseIn(room) === SHORTEST_PAUSE ? VOTE : 0;
-  const loud = room.voice - AS_LOUD;
+  const loud = Math.floor(room.voice - AS_LOUD);
   const { steps } = levelsIn(envelope, block);
+  const stepAt = (peak: number): number =>
+    Math.min(verdicts.length, Math.ceil((peak - first) / PEAKS_PER_STEP));
   const sounds = foundAround(envelope, { from: first, to: first }, soundsIn).found;
-  for (let i = 0, at = first, next = 0; at < envelope.peakCount && i < verdicts.length; i++) {
-    while (next < sounds.length && sounds[next]!.to <= at) next++;
-    const isSound = next < sounds.length && sounds[next]!.from <= at;
-    if (!isSound) verdicts[i] = verdicts[i] === NO_VERDICT ? 0 : verdicts[i]! - vote;
-    else if (steps[i]! > loud) verdicts[i]! += vote;
-    at += PEAKS_PER_STEP;
+  let i = 0;
+  for (const { from, to } of [...sounds, { from: Infinity, to: Infinity }]) {
+    for (const end = stepAt(from); i < end; i++)
+      verdicts[i] = verdicts[i] === NO_VERDICT ? 0 : verdicts[i]! - vote;
+    for (const end = stepAt(to); i < end; i++) if (steps[i]! > loud) verdicts[i]! += vote;
   }
   return verdicts;
 });
